@@ -1,0 +1,4 @@
+export * from './schemas';
+export * from './sparkline';
+export * from './staleness';
+export * from './status';
