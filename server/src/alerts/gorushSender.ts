@@ -1,0 +1,6 @@
+import type { ServerSettings } from '../settings';
+import type { PushSender } from './pushSender';
+
+export function createGorushSender(_settings: ServerSettings): PushSender | null {
+  return null;
+}
