@@ -1,0 +1,10 @@
+import type { Clock } from '@tickpane/server/clock';
+
+import type { StandIn } from '../standIn';
+
+export async function startAccountsStandIn(_options: {
+  clock: Clock;
+  appOrigins: string[];
+}): Promise<StandIn> {
+  return { registerControls() {}, async close() {} };
+}
