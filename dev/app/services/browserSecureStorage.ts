@@ -1,0 +1,5 @@
+import type { SecureStorage } from '@/services/secureStorage/secureStorage';
+
+export function createBrowserSecureStorage(): SecureStorage {
+  return {};
+}

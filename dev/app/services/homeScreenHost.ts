@@ -1,0 +1,5 @@
+import type { WidgetHost } from '@/services/widgetHost/widgetHost';
+
+export function createHomeScreenHost(): WidgetHost {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BackgroundScheduler } from '@/services/backgroundScheduler/backgroundScheduler';
+
+export function createTimerScheduler(): BackgroundScheduler {
+  return {};
+}

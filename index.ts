@@ -1,0 +1,4 @@
+import { createProductionServices } from '@/services/production';
+import { startApp } from '@/startApp';
+
+startApp(createProductionServices());

@@ -1,0 +1,5 @@
+import { TabScreen } from '@/components/shell/Screen';
+
+export default function Route() {
+  return <TabScreen title="portfolio" />;
+}

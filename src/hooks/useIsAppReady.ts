@@ -1,0 +1,18 @@
+import { useFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+
+import { waitForHydration } from '@/lib/storage/persistedStore';
+import { APP_FONTS } from '@/theme/fonts';
+import { WIDGET_FONTS } from '@/widgets/preview/fonts';
+
+/** True once the stores and fonts have loaded, so that no screen shows a false empty state. */
+export function useIsAppReady(): boolean {
+  const [areFontsLoaded, fontError] = useFonts({ ...APP_FONTS, ...WIDGET_FONTS });
+  const [isHydrated, setIsHydrated] = useState(false);
+
+  useEffect(() => {
+    void waitForHydration().then(() => setIsHydrated(true));
+  }, []);
+
+  return isHydrated && (areFontsLoaded || fontError !== null);
+}

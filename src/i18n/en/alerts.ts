@@ -1,0 +1,1 @@
+export const alertsText = {} as const;

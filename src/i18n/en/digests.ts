@@ -1,0 +1,1 @@
+export const digestsText = {} as const;

@@ -1,0 +1,1 @@
+export const settingsText = {} as const;

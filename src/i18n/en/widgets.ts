@@ -1,0 +1,1 @@
+export const widgetsText = {} as const;

@@ -1,0 +1,1 @@
+export async function syncAlerts(): Promise<void> {}

@@ -1,0 +1,2 @@
+export async function refreshMarketDigest(): Promise<void> {}
+export async function refreshPortfolioDigest(): Promise<void> {}

@@ -1,0 +1,5 @@
+import type { BackgroundScheduler } from './backgroundScheduler';
+
+export function createSystemScheduler(): BackgroundScheduler {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SecureStorage } from './secureStorage';
+
+export function createKeychainStorage(): SecureStorage {
+  return {};
+}

@@ -1,0 +1,11 @@
+import { configure, renderRouter } from 'expo-router/testing-library';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+/** Mounts the real routes at `initialUrl`. Call `setUpTestApp` first. */
+export function renderApp(initialUrl = '/') {
+  const result = renderRouter('./src/app', { initialUrl });
+  // renderRouter enables fake timers, but requests to the fake server need real ones.
+  jest.useRealTimers();
+  return result;
+}

@@ -1,0 +1,16 @@
+const stores = [];
+
+/** Wraps zustand's `create` so that every store can be reset between tests. */
+function trackStores(create) {
+  return (initializer) => {
+    const store = create(initializer);
+    stores.push(store);
+    return store;
+  };
+}
+
+function resetStores() {
+  for (const store of stores) store.setState(store.getInitialState(), true);
+}
+
+module.exports = { resetStores, trackStores };
