@@ -1,3 +1,3 @@
 export function createSchedulerFakes() {
-  return {};
+  return { backgroundScheduler: { defineTask: jest.fn(), scheduleTask: jest.fn(async () => {}) } };
 }
