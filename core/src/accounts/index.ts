@@ -1,1 +1,3 @@
-export {};
+export * from './oauth';
+export * from './products';
+export * from './schemas';

@@ -1,1 +1,8 @@
-export type SecureStorage = object;
+export type SecretKey = 'tickpane.sessionToken' | 'tickpane.pendingSignIn';
+
+/** Encrypted storage for secrets. It is readable from background tasks. */
+export interface SecureStorage {
+  getItem(key: SecretKey): Promise<string | null>;
+  setItem(key: SecretKey, value: string): Promise<void>;
+  removeItem(key: SecretKey): Promise<void>;
+}

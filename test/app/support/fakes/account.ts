@@ -1,3 +1,17 @@
 export function createAccountFakes() {
-  return {};
+  const secrets = new Map();
+  return {
+    secureStorage: {
+      getItem: async (key) => secrets.get(key) ?? null,
+      setItem: async (key, value) => void secrets.set(key, value),
+      removeItem: async (key) => void secrets.delete(key),
+    },
+    billing: {
+      getProducts: jest.fn(async () => []),
+      purchase: jest.fn(async () => ({ status: 'canceled' })),
+      restore: jest.fn(async () => []),
+      onEntitlementChange: jest.fn(() => () => {}),
+      openSubscriptionSettings: jest.fn(async () => {}),
+    },
+  };
 }

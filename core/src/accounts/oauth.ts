@@ -1,0 +1,3 @@
+export const OAUTH_CLIENT_ID = 'tickpane';
+export const SIGN_IN_CALLBACK_PATH = 'signed-in';
+export const NATIVE_REDIRECT_URI = `tickpane://${SIGN_IN_CALLBACK_PATH}`;
