@@ -1,1 +1,5 @@
-export {};
+export * from './limits';
+export * from './rules';
+export * from './schemas';
+export * from './threshold';
+export * from './wording';
