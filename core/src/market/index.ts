@@ -1,4 +1,7 @@
+export * from './bars';
+export * from './indexSets';
 export * from './schemas';
 export * from './sparkline';
+export * from './splits';
 export * from './staleness';
 export * from './status';

@@ -35,6 +35,27 @@ export const QuotesResponseSchema = v.object({
 });
 export type QuotesResponse = v.InferOutput<typeof QuotesResponseSchema>;
 
+/** What Stock Detail shows beyond the quote. */
+export const QuoteDetailSchema = v.object({
+  symbol: v.string(),
+  exchange: v.string(),
+  open: v.nullable(DecimalSchema),
+  yearLow: v.nullable(DecimalSchema),
+  yearHigh: v.nullable(DecimalSchema),
+  volume: v.nullable(v.number()),
+  marketCap: v.nullable(DecimalSchema),
+  /** The latest trade outside regular hours. `changePct` is measured from the regular close. */
+  extendedHours: v.nullable(
+    v.object({
+      state: v.picklist(['pre', 'post']),
+      price: DecimalSchema,
+      changePct: v.nullable(DecimalSchema),
+      asOf: v.nullable(InstantSchema),
+    }),
+  ),
+});
+export type QuoteDetail = v.InferOutput<typeof QuoteDetailSchema>;
+
 export const SymbolMatchSchema = v.object({
   symbol: v.string(),
   name: v.string(),
