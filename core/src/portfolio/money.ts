@@ -1,0 +1,66 @@
+import Big from 'big.js';
+
+import { roundDecimal, sumDecimals, type Decimal } from '../decimal';
+import { isPence } from '../format/numbers';
+import type { Money } from './schemas';
+
+/** Units of each currency per US dollar. */
+export type ExchangeRates = Readonly<Record<string, Decimal>>;
+
+export function roundMoney(amount: Big.BigSource): Decimal {
+  return roundDecimal(amount, 2);
+}
+
+/** Converts pence to pounds and leaves every other currency unchanged. */
+export function toMajorUnit(money: Money): Money {
+  if (!isPence(money.currency)) return money;
+  return { currency: 'GBP', amount: new Big(money.amount).div(100).toFixed() };
+}
+
+/** Rounds to cents. Returns null when `amount` is null or either rate is unknown. */
+export function convertAmount(
+  amount: Big.BigSource | null,
+  fromCurrency: string,
+  toCurrency: string,
+  rates: ExchangeRates,
+): Decimal | null {
+  if (amount === null) return null;
+  if (fromCurrency === toCurrency) return roundMoney(amount);
+  const fromRate = fromCurrency === 'USD' ? '1' : rates[fromCurrency];
+  const toRate = toCurrency === 'USD' ? '1' : rates[toCurrency];
+  return fromRate && toRate ? roundMoney(new Big(amount).times(toRate).div(fromRate)) : null;
+}
+
+/** Rounds each amount before adding, so that `total` equals the sum of the displayed rows. */
+export function sumMoney(
+  amounts: readonly Money[],
+  currency: string,
+  rates: ExchangeRates,
+): { total: Decimal; unconverted: Money[] } {
+  let total = new Big(0);
+  const unconvertedSums = new Map<string, Big>();
+  for (const money of amounts) {
+    const converted = convertAmount(money.amount, money.currency, currency, rates);
+    if (converted === null) {
+      const sum = new Big(money.amount).plus(unconvertedSums.get(money.currency) ?? 0);
+      unconvertedSums.set(money.currency, sum);
+    } else {
+      total = total.plus(converted);
+    }
+  }
+  const unconverted = [...unconvertedSums]
+    .filter(([, sum]) => !sum.eq(0))
+    .map(([code, sum]) => ({ currency: code, amount: roundMoney(sum) }));
+  return { total: roundMoney(total), unconverted };
+}
+
+/** The sum of `amounts`, or null when any of them is unknown. */
+export function sumIfComplete(amounts: readonly (Decimal | null)[]): Decimal | null {
+  return amounts.includes(null) ? null : sumKnownAmounts(amounts);
+}
+
+/** The sum of the known `amounts`, or null when none is known. */
+export function sumKnownAmounts(amounts: readonly (Decimal | null)[]): Decimal | null {
+  const knownAmounts = amounts.filter((amount) => amount !== null);
+  return knownAmounts.length > 0 ? roundMoney(sumDecimals(knownAmounts)) : null;
+}
