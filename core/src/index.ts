@@ -9,6 +9,7 @@ export * from './format/numbers';
 export * from './market';
 export * from './portfolio';
 export * from './settings';
+export * from './symbolImport';
 export * from './symbols';
 export * from './tiers';
 export * from './time';

@@ -64,7 +64,7 @@ export function SegmentedControl<Value>({
 }
 
 const SHAPES = {
-  chip: { target: '', face: 'rounded-full border border-line-strong px-3' },
+  chip: { target: 'max-w-full', face: 'rounded-full border border-line-strong px-3' },
   segment: { target: 'shrink grow', face: 'rounded-lg px-1' },
 };
 

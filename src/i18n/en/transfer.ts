@@ -1,1 +1,51 @@
-export const transferText = {} as const;
+export const transferText = {
+  'import.title': 'Import a list',
+  'import.intro':
+    'Use an export from Yahoo Finance, TradingView, Fidelity, Schwab or thinkorswim, or any table with a Symbol column. The file is read on your phone and never uploaded.',
+  'import.chooseFile': 'Choose a file',
+  'import.paste': 'Or paste symbols',
+  'import.pastePlaceholder': 'AAPL, MSFT, BRK.B',
+  'import.preview': 'Preview',
+  'import.pastedText': 'Pasted text',
+  'import.defaultListName': 'Imported',
+  'import.destination': 'Add to',
+  'import.submit.one': 'Add 1 symbol',
+  'import.submit.other': 'Add {count} symbols',
+  'import.done.one': 'Added 1 symbol to {name}',
+  'import.done.other': 'Added {count} symbols to {name}',
+  'import.changeSource': 'Use another file or text',
+  'import.showAll': 'Show all {count}',
+  'import.noSymbols.title': 'No symbols found',
+  'import.noSymbols.message':
+    'Separate symbols with commas or new lines, or name a table’s column Symbol or Ticker.',
+
+  'import.group.added': 'Will be added',
+  'import.group.duplicates': 'Already in the list',
+  'import.group.overLimit': 'Over your plan’s {limit} symbols a list',
+  'import.group.cash': 'Skipped: cash',
+  'import.group.option': 'Skipped: options',
+  'import.group.future': 'Skipped: futures',
+  'import.group.cusip': 'Skipped: bonds and others with no ticker',
+  'import.group.summary': 'Skipped: totals',
+  'import.group.unsupported': 'Skipped: not a symbol we can price',
+
+  'import.error.tooLarge': 'This is over 2 MB. Export only the list and try again.',
+  'import.error.notText': 'This isn’t a UTF-8 text file. Save it as “CSV UTF-8” and try again.',
+  'import.error.unclosedQuote':
+    'A quotation mark is opened but never closed, so the rows after it can’t be read.',
+  'import.error.notBackup': 'This file isn’t a complete Tickpane backup. Nothing was changed.',
+  'import.error.damagedBackup': 'This backup is damaged. Nothing was changed.',
+  'import.error.newerBackup': 'This backup is from a newer Tickpane. Update the app to restore it.',
+  'import.error.unreadable': 'This file couldn’t be opened.',
+
+  'backup.section': 'Your data',
+  'backup.import.caption': 'From a file or pasted text',
+  'backup.create': 'Back up',
+  'backup.create.caption': 'Lists, alerts, widgets and settings',
+  'backup.restore': 'Restore a backup',
+  'backup.restore.caption': 'Adds what is missing and applies its settings',
+  'backup.footnote': 'A backup never contains your sign-in or your holdings.',
+  'backup.restored': 'Backup restored',
+  'backup.restoredPartly': 'Restored, except for what your plan can’t hold: {names}',
+  'backup.createFailed': 'The backup couldn’t be saved.',
+} as const;

@@ -1,0 +1,58 @@
+import { useMutation } from '@tanstack/react-query';
+import { readSymbolList } from '@tickpane/core';
+import FileUp from 'lucide-react-native/icons/file-up';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
+
+import { StackScreen } from '@/components/shell/Screen';
+import { AppText, Banner, Button, TextField } from '@/components/ui';
+import { getText } from '@/i18n';
+import { getImportErrorText, pickTextFile, type TextFile } from '@/lib/transfer/pickTextFile';
+
+import { ImportPreviewScreen } from './ImportPreviewScreen';
+
+export function ImportScreen() {
+  const [pastedText, setPastedText] = useState('');
+  const reading = useMutation({
+    async mutationFn(getFile: () => Promise<TextFile | null>) {
+      const file = await getFile();
+      return file && { sourceName: file.name, list: readSymbolList(file.text) };
+    },
+  });
+
+  if (reading.data) return <ImportPreviewScreen {...reading.data} onChangeSource={reading.reset} />;
+
+  const previewButton = (
+    <Button
+      label={getText('import.preview')}
+      isDisabled={!pastedText.trim()}
+      onPress={() =>
+        reading.mutate(async () => ({ name: getText('import.pastedText'), text: pastedText }))
+      }
+    />
+  );
+  return (
+    <StackScreen title={getText('import.title')} footer={previewButton}>
+      <AppText color="secondary">{getText('import.intro')}</AppText>
+      <Button
+        label={getText('import.chooseFile')}
+        icon={FileUp}
+        variant="tinted"
+        size="large"
+        onPress={() => reading.mutate(pickTextFile)}
+      />
+      {reading.error && (
+        <Banner icon={TriangleAlert} tone="danger" title={getImportErrorText(reading.error)} />
+      )}
+      <TextField
+        label={getText('import.paste')}
+        placeholder={getText('import.pastePlaceholder')}
+        value={pastedText}
+        onChangeText={setPastedText}
+        multiline
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+    </StackScreen>
+  );
+}
