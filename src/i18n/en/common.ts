@@ -29,7 +29,7 @@ export const commonText = {
 
   'quote.asOf': 'as of {time}',
   'quote.delayed': 'Delayed',
-  'quote.unavailable': 'no price yet',
+  'quote.unavailable': 'No price yet',
 
   'offline.title': 'Offline',
   'offline.message': 'Showing saved data',

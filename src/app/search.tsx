@@ -1,0 +1,1 @@
+export { SymbolSearchScreen as default } from '@/components/watchlists/SymbolSearchScreen';

@@ -1,0 +1,158 @@
+import {
+  isValidSymbol,
+  MAX_SEARCH_QUERY_LENGTH,
+  normalizeSymbol,
+  type SymbolMatch,
+} from '@tickpane/core';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { StackScreen } from '@/components/shell/Screen';
+import {
+  AppText,
+  Button,
+  EmptyState,
+  ErrorState,
+  IconDisc,
+  RowGroup,
+  RowsSkeleton,
+  Section,
+  TextField,
+  Touchable,
+} from '@/components/ui';
+import { useSymbolSearch } from '@/hooks/useSymbolSearch';
+import { getText } from '@/i18n';
+import { addSymbolWithToast } from '@/lib/watchlistActions';
+import { useSelectedWatchlist } from '@/stores/watchlists';
+import { useTheme } from '@/theme';
+
+const SUGGESTIONS: readonly SymbolMatch[] = [
+  { symbol: '^GSPC', name: 'S&P 500', exchange: 'Index' },
+  { symbol: 'AAPL', name: 'Apple Inc.', exchange: 'Nasdaq' },
+  { symbol: 'MSFT', name: 'Microsoft Corporation', exchange: 'Nasdaq' },
+  { symbol: 'NVDA', name: 'NVIDIA Corporation', exchange: 'Nasdaq' },
+  { symbol: 'AMZN', name: 'Amazon.com, Inc.', exchange: 'Nasdaq' },
+  { symbol: 'BTC-USD', name: 'Bitcoin USD', exchange: 'Crypto' },
+];
+
+export function SymbolSearchScreen() {
+  const listName = useSelectedWatchlist()?.name ?? getText('watchlists.defaultName');
+  const [query, setQuery] = useState('');
+  return (
+    <StackScreen
+      title={getText('search.title')}
+      subtitle={getText('search.subtitle', { name: listName })}
+    >
+      <TextField
+        label={getText('search.placeholder')}
+        isLabelHidden
+        icon={Search}
+        placeholder={getText('search.placeholder')}
+        value={query}
+        onChangeText={setQuery}
+        maxLength={MAX_SEARCH_QUERY_LENGTH}
+        autoFocus
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+      />
+      {query.trim() ? (
+        <SearchResults query={query} />
+      ) : (
+        <MatchList title={getText('search.suggestions')} matches={SUGGESTIONS} />
+      )}
+    </StackScreen>
+  );
+}
+
+function SearchResults({ query }: { readonly query: string }) {
+  const watchlist = useSelectedWatchlist();
+  const { data: matches, error, refetch } = useSymbolSearch(query);
+  const symbol = normalizeSymbol(query);
+
+  if (error) {
+    return (
+      <>
+        <ErrorState
+          isCompact
+          title={getText('search.errorTitle')}
+          error={error}
+          onRetry={refetch}
+        />
+        {isValidSymbol(symbol) && (
+          <Button
+            label={getText('search.addTyped', { symbol })}
+            variant="outlined"
+            onPress={() => addSymbolWithToast(symbol, watchlist)}
+          />
+        )}
+      </>
+    );
+  }
+  if (!matches) return <RowsSkeleton rowCount={4} />;
+  if (matches.length === 0) {
+    return (
+      <EmptyState
+        isCompact
+        icon={SearchX}
+        title={getText('search.noResults.title')}
+        message={getText('search.noResults.message')}
+      />
+    );
+  }
+  return <MatchList title={getText('search.results')} matches={matches} />;
+}
+
+interface MatchListProps {
+  readonly title: string;
+  readonly matches: readonly SymbolMatch[];
+}
+
+function MatchList({ title, matches }: MatchListProps) {
+  return (
+    <Section title={title}>
+      <RowGroup>
+        {matches.map((match) => (
+          <MatchRow key={match.symbol} {...match} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function MatchRow({ symbol, name, exchange }: SymbolMatch) {
+  const { tw } = useTheme();
+  const watchlist = useSelectedWatchlist();
+  const isInList = watchlist?.items.some((item) => item.symbol === symbol) ?? false;
+  return (
+    <Touchable
+      testID="symbol-match"
+      label={[symbol, name, exchange, ...(isInList ? [getText('search.inList')] : [])].join(', ')}
+      onPress={() => addSymbolWithToast(symbol, watchlist)}
+      className="flex-row items-center gap-3 px-4 py-3"
+      pressedClassName="bg-muted"
+    >
+      <View style={tw('flex-1')}>
+        <View style={tw('flex-row flex-wrap items-baseline gap-x-2')}>
+          <AppText variant="subheading">{symbol}</AppText>
+          <AppText variant="caption" color="secondary">
+            {exchange}
+          </AppText>
+        </View>
+        <AppText variant="small" color="secondary" numberOfLines={2}>
+          {name}
+        </AppText>
+      </View>
+      <IconDisc
+        icon={isInList ? Check : Plus}
+        tone={isInList ? 'success' : 'accent'}
+        size={32}
+        strokeWidth={2.6}
+      />
+    </Touchable>
+  );
+}
