@@ -18,6 +18,7 @@ import {
 } from '@/components/ui';
 import type { DigestQuery } from '@/hooks/useDigests';
 import { getPluralText, getText } from '@/i18n';
+import { getErrorText } from '@/lib/api/errors';
 import { useTimeContext } from '@/stores/currentTime';
 import { useTheme } from '@/theme';
 
