@@ -1,4 +1,5 @@
 export * from './limits';
+export * from './notifications';
 export * from './rules';
 export * from './schemas';
 export * from './threshold';

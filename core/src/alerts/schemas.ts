@@ -6,6 +6,7 @@ import { InstantSchema, IsoDateSchema } from '../time';
 import { ThresholdSchema } from './threshold';
 
 export const MAX_ALERT_TEXT_LENGTH = 200;
+export const MAX_ALERT_HISTORY_LENGTH = 100;
 
 export const AlertIdSchema = v.pipe(v.string(), v.uuid(), v.toLowerCase());
 
@@ -83,22 +84,6 @@ export const AlertEventSchema = v.object({
 export type AlertEvent = v.InferOutput<typeof AlertEventSchema>;
 
 export const AlertHistoryResponseSchema = v.object({ events: v.array(AlertEventSchema) });
-
-export const PushTokenSchema = v.object({
-  platform: v.picklist(['ios', 'android']),
-  token: v.pipe(v.string(), v.regex(/^[\w:.-]{1,1024}$/, 'Expected an APNs or FCM device token')),
-});
-export type PushToken = v.InferOutput<typeof PushTokenSchema>;
-
-/** Event ids by delivery outcome for one device. A push that is in flight is in neither list. */
-export const AlertClaimResponseSchema = v.object({
-  pushedIds: v.array(v.string()),
-  claimedIds: v.array(v.string()),
-});
-export type AlertClaimResponse = v.InferOutput<typeof AlertClaimResponseSchema>;
-
-export const NotificationDataSchema = v.object({ eventId: v.string(), symbol: SymbolSchema });
-export type NotificationData = v.InferOutput<typeof NotificationDataSchema>;
 
 /** `v.isoDate` checks only the format, so it accepts February 30 and the year 0. */
 function isCalendarDate(date: string): boolean {

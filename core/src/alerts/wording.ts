@@ -6,13 +6,8 @@ import {
   getPriceDecimals,
   isPence,
 } from '../format/numbers';
-import type { AlertEvent, AlertRule, NotificationData } from './schemas';
-
-export interface AlertNotification {
-  readonly title: string;
-  readonly body: string;
-  readonly data: NotificationData;
-}
+import type { AlertNotification } from './notifications';
+import type { AlertEvent, AlertRule } from './schemas';
 
 /** `AAPL rises to 100.00 or higher`, `AAPL is down 5% or more on the day`. */
 export function describeAlertRule(rule: AlertRule, currency: string | null): string {
