@@ -7,11 +7,12 @@ import {
   type Digest,
 } from '@tickpane/core';
 
+import { requestWithSession } from '@/lib/account/requestWithSession';
 import { requestApi } from '@/lib/api/client';
 import { hasStatus } from '@/lib/api/errors';
 import { saveMarketDigest } from '@/stores/marketDigest';
 import { usePortfolioDigestStore } from '@/stores/portfolioDigest';
-import { getTier, useSessionStore } from '@/stores/session';
+import { getTier, isSignedIn } from '@/stores/session';
 
 /** Incremented by each clear, so that a reply to an earlier request cannot restore deleted data. */
 let clearCount = 0;
@@ -29,12 +30,11 @@ export async function refreshMarketDigest(): Promise<void> {
 }
 
 export async function refreshPortfolioDigest(): Promise<void> {
-  const isSignedIn = useSessionStore.getState().email !== null;
-  if (!isSignedIn || !hasFeature(getTier(), 'portfolioDigest')) return;
+  if (!isSignedIn() || !hasFeature(getTier(), 'portfolioDigest')) return;
 
   const initialClearCount = clearCount;
   const url = `/digests/${PORTFOLIO_DIGEST_ID}`;
-  const digest = await requestApi(PortfolioDigestSchema, { url }).catch(ignoreNotFound);
+  const digest = await requestWithSession(PortfolioDigestSchema, { url }).catch(ignoreNotFound);
   if (clearCount === initialClearCount) usePortfolioDigestStore.setState({ digest });
 }
 
