@@ -1,18 +1,22 @@
+// Lets Node load the TypeScript files that this config imports.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 
+import { createAppConfig } from './plugins/appConfig';
+
+const apiUrl = process.env.TICKPANE_API_URL ?? '';
+if (URL.parse(apiUrl)?.protocol !== 'https:') {
+  throw new Error(`TICKPANE_API_URL must be an https:// URL, received "${apiUrl}"`);
+}
+
+const sharedConfig = createAppConfig('.');
+
 const config: ExpoConfig = {
-  name: 'Tickpane',
-  slug: 'tickpane',
-  version: '1.0.0',
-  scheme: 'tickpane',
-  orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.tickpane' },
-  android: { package: 'app.tickpane' },
-  web: { output: 'single' },
-  plugins: ['expo-router'],
-  experiments: { typedRoutes: true, reactCompiler: true },
-  extra: { apiUrl: process.env.TICKPANE_API_URL },
+  ...sharedConfig,
+  plugins: [...(sharedConfig.plugins ?? []), ['expo-dev-client', { addGeneratedScheme: false }]],
+  experiments: { ...sharedConfig.experiments, typedRoutes: true },
+  extra: { apiUrl },
 };
 
 export default config;

@@ -1,8 +1,6 @@
-module.exports = {
-  name: 'Tickpane Dev',
-  slug: 'tickpane',
-  scheme: 'tickpane',
-  userInterfaceStyle: 'automatic',
-  web: { output: 'single' },
-  experiments: { reactCompiler: true },
-};
+// Lets Node load the TypeScript files that this config requires.
+require('tsx/cjs');
+
+const { createAppConfig } = require('../plugins/appConfig');
+
+module.exports = { ...createAppConfig('..'), name: 'Tickpane Dev' };
