@@ -24,12 +24,14 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 
-const HEADER_HEIGHT = 64;
+const TITLE_BAR_HEIGHT = 64;
 const EDGE_PADDING = 16;
 
 interface SheetProps extends PropsWithChildren {
   readonly title: string;
   readonly onClose: () => void;
+  /** Pinned between the title and the scrolling content. */
+  readonly header?: ReactNode;
   /** Pinned below the scrolling content. */
   readonly footer?: ReactNode;
   /** Blocks swipe and backdrop dismissal, and asks before the close button discards the draft. */
@@ -37,10 +39,18 @@ interface SheetProps extends PropsWithChildren {
 }
 
 /** Opens when it mounts and closes when it unmounts. Unmount it before navigating away. */
-export function Sheet({ title, onClose, footer, hasUnsavedChanges = false, children }: SheetProps) {
+export function Sheet({
+  title,
+  onClose,
+  header,
+  footer,
+  hasUnsavedChanges = false,
+  children,
+}: SheetProps) {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const [headerHeight, setHeaderHeight] = useState(TITLE_BAR_HEIGHT);
   const [footerHeight, setFooterHeight] = useState(0);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
@@ -74,12 +84,18 @@ export function Sheet({ title, onClose, footer, hasUnsavedChanges = false, child
       accessibilityLabel={null}
     >
       <View role="dialog" aria-modal aria-label={title} style={tw('flex-1')}>
-        <SheetHeader title={title} onClose={requestClose} />
+        <View
+          onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+          style={tw('absolute inset-x-0 top-0 z-10 rounded-t-3xl bg-surface')}
+        >
+          <TitleBar title={title} onClose={requestClose} />
+          {header}
+        </View>
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
             style={[
               tw('gap-4 px-4'),
-              { paddingTop: HEADER_HEIGHT, paddingBottom: footerHeight + 4 },
+              { paddingTop: headerHeight, paddingBottom: footerHeight + 4 },
             ]}
           >
             {children}
@@ -115,15 +131,10 @@ function useAndroidBackButton(onPress: () => void): void {
   }, []);
 }
 
-function SheetHeader({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>) {
+function TitleBar({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>) {
   const { tw } = useTheme();
   return (
-    <View
-      style={[
-        tw('absolute inset-x-0 top-0 z-10 rounded-t-3xl bg-surface'),
-        { height: HEADER_HEIGHT },
-      ]}
-    >
+    <View style={{ height: TITLE_BAR_HEIGHT }}>
       <View style={tw('mt-2 h-1 w-10 self-center rounded-full bg-line-strong')} />
       <View style={tw('flex-1 flex-row items-center pl-4 pr-1.5')}>
         <AppText role="heading" variant="heading" numberOfLines={1} className="flex-1">
