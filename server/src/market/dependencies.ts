@@ -12,3 +12,8 @@ export interface MarketDependencies {
   readonly clock: Clock;
   readonly marketData: MarketData;
 }
+
+/** How long a request waits for a refresh when it could serve a last good value instead. */
+export function getMaxWaitMs({ settings }: MarketDependencies): number {
+  return settings.MARKET_DATA_TIMEOUT_MS / 4;
+}

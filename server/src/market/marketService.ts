@@ -1,8 +1,20 @@
-import type { BarSeries, ChartRange, NewsItem, QuoteDetail, SymbolMatch } from '@tickpane/core';
+import {
+  CHART_RANGES,
+  getBarsKey,
+  isValidSymbol,
+  normalizeSymbol,
+  type BarSeries,
+  type ChartRange,
+  type NewsItem,
+  type QuoteDetail,
+  type SymbolMatch,
+} from '@tickpane/core';
 
 import { createExchangeCalendar, type ExchangeCalendar } from './calendar';
-import type { MarketDependencies } from './dependencies';
+import { getMaxWaitMs, type MarketDependencies } from './dependencies';
 import type { DailyClose, MarketQuote, Split } from './marketData';
+import { createQuoteCache } from './quoteCache';
+import { createValueCaches } from './valueCaches';
 
 /**
  * Cached market data, shared by all users and server processes. During an outage each method
@@ -30,6 +42,45 @@ export interface MarketService {
   expireCaches(symbol?: string): Promise<void>;
 }
 
-export function createMarketService(_dependencies: MarketDependencies): MarketService {
-  return { calendar: createExchangeCalendar([]) } as MarketService;
+export function createMarketService(dependencies: MarketDependencies): MarketService {
+  const calendar = createExchangeCalendar(dependencies.settings.MARKET_CLOSURES);
+  const caches = createValueCaches(dependencies);
+  const quoteCache = createQuoteCache(dependencies, calendar, expirePriceHistory);
+
+  async function expirePriceHistory(symbol: string): Promise<void> {
+    await caches.bars.expireRecords(CHART_RANGES.map((range) => getBarsKey(symbol, range)));
+    for (const cache of [caches.details, caches.dailyCloses, caches.splits]) {
+      await cache.expireRecords([symbol]);
+    }
+  }
+
+  return {
+    calendar,
+    async getQuotes(symbols) {
+      const records = await quoteCache.getRecords(symbols.filter(isValidSymbol));
+      const quotes = records.flatMap((record) => record?.value?.quote ?? []);
+      return new Map(quotes.map((quote) => [quote.symbol, quote]));
+    },
+    async getQuotesJson(symbols) {
+      const records = await quoteCache.getRecords(symbols, getMaxWaitMs(dependencies));
+      const fragments = records.map((record) => record?.value?.json).filter(Boolean);
+      const missing = symbols.filter((_symbol, index) => !records[index]?.value);
+      return `{"quotes":[${fragments.join()}],"missing":${JSON.stringify(missing)}}`;
+    },
+    getQuoteDetail: caches.details.getValue,
+    getBars: (symbol, range) => caches.bars.getValue(getBarsKey(symbol, range)),
+    getDailyCloses: async (symbol) => (await caches.dailyCloses.getValue(symbol)) ?? [],
+    getSplits: async (symbol) => (await caches.splits.getValue(symbol)) ?? [],
+    getMarketNews: async () => (await caches.marketNews.getValue('all')) ?? [],
+    getCompanyNews: async (symbol) => (await caches.companyNews.getValue(symbol)) ?? [],
+    searchSymbols: async (query) => (await caches.searches.getValue(normalizeSymbol(query))) ?? [],
+    async expireCaches(symbol) {
+      if (symbol === undefined) {
+        for (const cache of [quoteCache, ...Object.values(caches)]) await cache.expireRecords();
+      } else {
+        await quoteCache.expireRecords([symbol]);
+        await expirePriceHistory(symbol);
+      }
+    },
+  };
 }
