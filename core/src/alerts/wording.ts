@@ -6,6 +6,7 @@ import {
   getPriceDecimals,
   isPence,
 } from '../format/numbers';
+import type { Quote } from '../market/schemas';
 import type { AlertNotification } from './notifications';
 import type { AlertEvent, AlertRule } from './schemas';
 
@@ -20,6 +21,11 @@ export function describeAlertRule(rule: AlertRule, currency: string | null): str
     },
   };
   return `${rule.symbol} ${conditions[rule.type][rule.comparator]}`;
+}
+
+/** The figure of `quote` that the rule compares with its threshold. */
+export function formatRuleValue({ type }: AlertRule, quote: Quote): string {
+  return type === 'price' ? formatPrice(quote.last, quote) : formatSignedPercent(quote.changePct);
 }
 
 /** The text of a push, of a notification that the app raises itself, and of a history row. */

@@ -4,7 +4,11 @@ import { updateSettings, useSettingsStore } from '@/stores/settings';
 
 /** Shows the system prompt if it is still available. Resolves to whether notifications are on. */
 export async function requestNotificationPermission(): Promise<boolean> {
-  return savePermission(await getServices().push.requestPermission());
+  const { push } = getServices();
+  const permission = await push.getPermission();
+  return savePermission(
+    permission === 'undetermined' ? await push.requestPermission() : permission,
+  );
 }
 
 /** Picks up a change that the user made in the system settings. */
