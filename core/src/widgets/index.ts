@@ -1,5 +1,12 @@
+export * from './buildTree';
 export * from './catalog';
 export * from './chartPaths';
+export * from './data';
 export * from './fonts';
+export * from './lockScreen';
+export * from './needs';
 export * from './setup';
+export * from './setupNumbers';
+export * from './timeline';
 export * from './tree';
+export { resolveWidgetSourceRef } from './sources';

@@ -30,7 +30,11 @@ export type WidgetOptions = v.InferOutput<typeof WidgetOptionsSchema>;
 
 export const WidgetSetupSchema = v.object({
   ...WidgetOptionsSchema.entries,
-  widgetId: v.pipe(v.number(), v.safeInteger()),
+  id: v.pipe(v.string(), v.uuid()),
+  /** Unique within a type. On iOS, Edit Widget selects a setup by this number. */
+  setupNumber: v.pipe(v.number(), v.safeInteger(), v.minValue(1)),
+  /** The placed Android widget that shows this setup, if any. */
+  widgetId: v.nullable(v.pipe(v.number(), v.safeInteger())),
   size: v.picklist(WIDGET_SIZES),
   updatedAt: InstantSchema,
 });

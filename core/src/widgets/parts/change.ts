@@ -1,0 +1,66 @@
+import { getDirection } from '../../decimal';
+import { formatSignedPercent } from '../../format/numbers';
+import { createRow, measureWidth } from '../layout/nodes';
+import { createNumber, type TextOptions } from '../layout/text';
+import type { StyleTokens } from '../styles/tokens';
+import type { StackNode, TextNode, WidgetColor } from '../tree';
+import type { Ticker } from './ticker';
+
+const DIRECTION_COLORS = { up: 'gain', down: 'loss', flat: 'muted' } as const;
+
+type Change = Pick<Ticker, 'changePct' | 'isStale'>;
+type FigureOptions = Omit<TextOptions, 'role' | 'color'> & Partial<Pick<TextOptions, 'role'>>;
+
+/** A stale figure turns gray rather than translucent, which keeps its contrast. */
+export function getChangeColor({ changePct, isStale }: Change): WidgetColor {
+  return isStale ? 'muted' : DIRECTION_COLORS[getDirection(changePct)];
+}
+
+/** The ticker's price or amount. Null while it is hidden. */
+export function createValueText(
+  style: StyleTokens,
+  { value, isStale }: Ticker,
+  options: FigureOptions,
+): TextNode | null {
+  if (value === undefined) return null;
+  return createNumber(style, value, {
+    role: 'price',
+    color: isStale ? 'muted' : 'ink',
+    ...options,
+  });
+}
+
+export function createChangeText(
+  style: StyleTokens,
+  change: Change,
+  options: FigureOptions,
+): TextNode {
+  const signed = formatSignedPercent(change.changePct);
+  const text = style.change === 'arrow' ? signed.replace('+', '▲').replace('−', '▼') : signed;
+  return createNumber(style, text, { role: 'change', color: getChangeColor(change), ...options });
+}
+
+/** The percent change in the style's own form: a pill, or text. */
+export function createChangeBadge(
+  style: StyleTokens,
+  change: Change,
+  size: number,
+): StackNode | TextNode {
+  const text = createChangeText(style, change, { size, align: 'end' });
+  if (style.change !== 'pill' || change.changePct === null) return text;
+
+  const isColored = text.color !== 'muted';
+  const label = {
+    ...text,
+    color: isColored ? 'onFill' : 'muted',
+    align: 'center',
+    grow: true,
+  } as const;
+  const pill = createRow([label], {
+    height: Math.round(size * 1.62),
+    padding: [0, Math.round(size * 0.36)],
+    fill: isColored ? text.color : 'panel',
+    radius: size * 0.46,
+  });
+  return { ...pill, width: measureWidth(pill) };
+}

@@ -1,0 +1,154 @@
+import { formatTimestamp } from '../../format/dates';
+import type { TimeContext } from '../../time';
+import type { WidgetDimensions, WidgetSize } from '../catalog';
+import type { AsOf, LayoutContext, WidgetContent } from '../layout/context';
+import {
+  createBox,
+  createColumn,
+  createDot,
+  createRow,
+  measureWidth,
+  SPACER,
+} from '../layout/nodes';
+import { createText, createWholeText } from '../layout/text';
+import type { StyleTokens } from '../styles/tokens';
+import type { StackNode, TextNode, WidgetColor } from '../tree';
+
+const HEADER_HEIGHTS: Record<WidgetSize, number> = { small: 21, medium: 22, large: 26 };
+const TITLE_SIZES: Record<WidgetSize, number> = { small: 13.5, medium: 14, large: 16 };
+const FOOTER_HEIGHT = 14;
+const AS_OF_SIZE = 10;
+const MIN_SUBTITLE_WIDTH = 48;
+const HEADER_GAP = 6;
+
+const MASTHEAD_RULES = [
+  createBox({ height: 1.5, fill: 'ink' }),
+  createBox({ height: 0.5, fill: 'ink' }),
+];
+
+export function getBodyArea(dimensions: WidgetDimensions, size: WidgetSize): WidgetDimensions {
+  const [vertical, horizontal] = getPadding(dimensions, size);
+  const footerHeight = size === 'small' ? FOOTER_HEIGHT : 0;
+  return {
+    width: dimensions.width - 2 * horizontal,
+    height: dimensions.height - 2 * vertical - HEADER_HEIGHTS[size] - footerHeight,
+  };
+}
+
+/** The as-of time goes in the header, or in a footer where the header is too narrow for it. */
+export function createFrame(
+  context: LayoutContext,
+  content: WidgetContent,
+  dimensions: WidgetDimensions,
+): StackNode {
+  const { size, area } = context;
+  const footer =
+    size === 'small' &&
+    content.asOf &&
+    createAsOfButton(context, content.asOf, area.width, 'muted');
+  return createColumn(
+    [
+      createHeader(context, content),
+      createColumn(content.body, { grow: true }),
+      !!footer && createColumn([SPACER, footer], { height: FOOTER_HEIGHT }),
+    ],
+    { padding: getPadding(dimensions, size) },
+  );
+}
+
+export function describeContent(
+  { title, summary, asOf }: Pick<WidgetContent, 'title' | 'summary' | 'asOf'>,
+  time: TimeContext,
+): string {
+  const asOfText = asOf && `As of ${formatTimestamp(asOf.instant, time)}`;
+  const sentences = [title, ...summary, asOfText, asOf?.isDelayed ? 'Delayed' : undefined];
+  return sentences.flatMap((sentence) => sentence?.replace(/\.$/, '') || []).join('. ');
+}
+
+/** Drops the words "as of" before it shrinks. */
+export function createAsOfText(
+  { style, time }: Pick<LayoutContext, 'style' | 'time'>,
+  asOf: AsOf,
+  maxWidth: number,
+  color: WidgetColor = 'muted',
+): TextNode {
+  const text = formatTimestamp(asOf.instant, time) + (asOf.isDelayed ? ' · delayed' : '');
+  const options = { role: 'caption', size: AS_OF_SIZE, color } as const;
+  const fullText = createText(style, `as of ${text}`, options);
+  if (measureWidth(fullText) <= maxWidth) return fullText;
+  return createWholeText(style, text, { ...options, maxWidth });
+}
+
+function createAsOfButton(
+  context: LayoutContext,
+  asOf: AsOf,
+  maxWidth: number,
+  color: WidgetColor,
+): StackNode {
+  const label = `As of ${formatTimestamp(asOf.instant, context.time)}`;
+  return createRow([createAsOfText(context, asOf, maxWidth, color)], { action: 'refresh', label });
+}
+
+function createHeader(context: LayoutContext, content: WidgetContent): StackNode {
+  const { style, size } = context;
+  const rules = style.header === 'masthead' ? MASTHEAD_RULES : [];
+  return createColumn([createTitleBar(context, content), ...rules], {
+    height: HEADER_HEIGHTS[size],
+    gap: 1,
+  });
+}
+
+function createTitleBar(context: LayoutContext, content: WidgetContent): StackNode {
+  const { style, size, area } = context;
+  const isBanner = style.header === 'banner';
+  const bannerProps = { fill: 'accent', padding: [0, 5], radius: 2 } as const;
+  const width = area.width - (isBanner ? 2 * bannerProps.padding[1] : 0);
+  const captionColor = isBanner ? 'onFill' : 'muted';
+
+  const dot = style.header === 'dot' && createDot(7, 'accent');
+  const badge = !!content.badge && createBadge(style, content.badge, captionColor);
+  const asOf =
+    size !== 'small' &&
+    !!content.asOf &&
+    createAsOfButton(context, content.asOf, width / 2, captionColor);
+  const titleWidth = [dot, badge, asOf]
+    .filter(Boolean)
+    .reduce((rest, node) => rest - measureWidth(node) - HEADER_GAP, width - HEADER_GAP);
+
+  const title = createText(style, content.title, {
+    role: 'title',
+    size: TITLE_SIZES[size],
+    color: isBanner ? 'onFill' : 'ink',
+    maxWidth: titleWidth,
+  });
+  const maxWidth = titleWidth - measureWidth(title) - HEADER_GAP;
+  const subtitle =
+    size !== 'small' &&
+    !!content.subtitle &&
+    maxWidth >= MIN_SUBTITLE_WIDTH &&
+    createText(style, content.subtitle, {
+      role: 'caption',
+      size: 11.5,
+      color: captionColor,
+      maxWidth,
+    });
+
+  const children =
+    size === 'small' ? [dot, title, SPACER, badge] : [dot, title, subtitle, badge, SPACER, asOf];
+  return createRow(children, {
+    height: HEADER_HEIGHTS[size] - 5,
+    gap: HEADER_GAP,
+    ...(isBanner && bannerProps),
+  });
+}
+
+function createBadge(style: StyleTokens, text: string, color: WidgetColor): StackNode | TextNode {
+  const label = createText(style, text, { role: 'caption', size: AS_OF_SIZE, color });
+  if (style.cardRadius === 0) return label;
+  return createRow([label], { height: 15, padding: [0, 5], fill: 'panel', radius: 7.5 });
+}
+
+function getPadding({ width, height }: WidgetDimensions, size: WidgetSize): [number, number] {
+  if (Math.min(width, height) < 140) return [10, 12];
+  return size === 'small' ? [12, 14] : [size === 'large' ? 14 : 12, 16];
+}

@@ -1,0 +1,66 @@
+import { INDEX_SETS } from '../../market';
+import type { WidgetDimensions } from '../catalog';
+import type { LayoutContext, WidgetContent } from '../layout/context';
+import {
+  createBox,
+  createColumn,
+  createRow,
+  measureHeight,
+  measureWidth,
+  SPACER,
+} from '../layout/nodes';
+import { createText } from '../layout/text';
+import { LINKS } from '../links';
+import { createChangeText, createValueText } from '../parts/change';
+import { createGrowingChart } from '../parts/chart';
+import { createCardGrid } from '../parts/grid';
+import { describeTicker, getIndexTickers, getLatestAsOf, type Ticker } from '../parts/ticker';
+import { createTickerList, getRowCapacity } from '../parts/tickerList';
+import { resolveIndexSetId } from '../sources';
+import type { StyleTokens } from '../styles/tokens';
+import type { StackNode } from '../tree';
+
+const MIN_FOUR_CARD_WIDTH = 380;
+const LARGE_CARD_COUNT = 6;
+
+/** A wider card puts the change beside the name. */
+const MIN_WIDE_CARD_WIDTH = 112;
+
+export function layOutIndexDashboard(context: LayoutContext): WidgetContent {
+  const { options, style, size, area } = context;
+  const setId = resolveIndexSetId(options.sourceRef);
+  const mediumCount = area.width >= MIN_FOUR_CARD_WIDTH ? 4 : 3;
+  const count = { small: getRowCapacity(area), medium: mediumCount, large: LARGE_CARD_COUNT }[size];
+  const tickers = getIndexTickers(context, setId, count);
+
+  const body =
+    size === 'small'
+      ? createTickerList(style, tickers, area)
+      : createCardGrid(style, {
+          items: tickers,
+          columnCount: size === 'large' ? 2 : count,
+          area,
+          createCard: (ticker, cardArea) => createIndexCard(style, ticker, cardArea),
+        });
+  const { name, members } = INDEX_SETS[setId];
+  return {
+    title: members[0]?.symbol.startsWith('^') ? `${name} Indexes` : name,
+    link: LINKS.market,
+    summary: tickers.map(describeTicker),
+    asOf: getLatestAsOf(tickers),
+    body: [body],
+  };
+}
+
+function createIndexCard(style: StyleTokens, ticker: Ticker, area: WidgetDimensions): StackNode {
+  const isWide = area.width >= MIN_WIDE_CARD_WIDTH;
+  const change = createChangeText(style, ticker, { size: 12, maxWidth: area.width });
+  const maxWidth = isWide ? area.width - measureWidth(change) - 4 : area.width;
+  const title = createText(style, ticker.title, { role: 'symbol', size: 12, maxWidth });
+  const value = createValueText(style, ticker, { size: isWide ? 17 : 14.5, maxWidth: area.width });
+
+  const figures = isWide ? [createRow([title, SPACER, change]), value] : [title, value, change];
+  const margin = createBox({ height: 4 });
+  const height = area.height - measureHeight(...figures, margin);
+  return createColumn([...figures, margin, createGrowingChart(style, ticker, { ...area, height })]);
+}
