@@ -22,7 +22,7 @@ export function startApp(
   installServices(services);
   startConnectivityMonitor(services.apiUrl);
   startPortfolioCleanup();
-  startWidgetPublishing();
+  void startWidgetPublishing();
   startBackgroundRefresh();
 
   void preventAutoHideAsync();

@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './alerts';
 export * from './apiError';
 export * from './arrays';
+export * from './backup';
 export * from './decimal';
 export * from './digests';
 export * from './format/dates';

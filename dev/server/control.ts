@@ -1,5 +1,6 @@
 import { fastifyCors } from '@fastify/cors';
 import { InstantSchema, toInstant } from '@tickpane/core';
+import { JOBS } from '@tickpane/server/features';
 import { handleError } from '@tickpane/server/http/errors';
 import {
   compileValidator,
@@ -47,6 +48,7 @@ export async function buildControlServer(
     await jobs.restartWorker();
     return describeClock();
   });
+  control.get('/jobs', () => JOBS.filter((job) => job.cron).map((job) => job.name));
   control.post(
     '/jobs/:name',
     { schema: { params: v.object({ name: v.string() }) } },

@@ -28,7 +28,7 @@ const LISTING_PATTERN = new RegExp(
 
 /** In order of precedence. A bare CASH or TOTAL is a statement line far more often than a ticker. */
 const SKIP_PATTERNS: readonly (readonly [SkipReason, RegExp])[] = [
-  ['cash', /\*\*$|(^|\s)CASH($|\s)|MONEY MARKET/],
+  ['cash', /^[A-Z]+\*\*$|(^|\s)CASH($|\s)|MONEY MARKET/],
   ['summary', /(^|\s)(SUB)?TOTALS?($|[\s:])|^PENDING ACTIVITY$/],
   ['option', /\d{6}[CP]\d|\d\/\d\d\/\d{2,4} [\d.]+ [CP]$|\d (CALL|PUT)$/],
   ['future', /^\.?\/[A-Z\d]|\d!$/],

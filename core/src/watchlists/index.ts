@@ -1,1 +1,2 @@
+export * from './mergeWatchlists';
 export * from './schemas';

@@ -14,7 +14,7 @@ import { Button } from './Button';
 import { IconDisc } from './Icon';
 
 const DURATION_MS = 2_500;
-const ACTION_DURATION_MS = 6_000;
+const LONG_DURATION_MS = 6_000;
 
 const KINDS = {
   success: { icon: CircleCheck, tone: 'success' },
@@ -29,7 +29,8 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(dismissToast, toast.action ? ACTION_DURATION_MS : DURATION_MS);
+    const needsMoreTime = toast.action !== undefined || toast.kind === 'error';
+    const timer = setTimeout(dismissToast, needsMoreTime ? LONG_DURATION_MS : DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 

@@ -1,13 +1,13 @@
 import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import Bell from 'lucide-react-native/icons/bell';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, Icon, IconButton, Touchable } from '@/components/ui';
+import { AlertsButton } from '@/components/alerts/AlertsButton';
+import { AppText, Icon, Touchable } from '@/components/ui';
 import { getText } from '@/i18n';
 import { showListLimitToast } from '@/lib/watchlistActions';
 import { canCreateWatchlist, createWatchlist } from '@/stores/watchlists';
@@ -43,12 +43,7 @@ export function WatchlistHeader({ listName }: { readonly listName: string | unde
           </AppText>
           <Icon icon={ChevronDown} size={18} color="on-header" strokeWidth={2.6} />
         </Touchable>
-        <IconButton
-          icon={Bell}
-          variant="header"
-          label={getText('watchlists.alerts')}
-          onPress={() => router.push('/alerts')}
-        />
+        <AlertsButton variant="header" />
       </View>
       <Touchable
         label={getText('search.label')}

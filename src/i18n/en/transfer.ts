@@ -46,6 +46,7 @@ export const transferText = {
   'backup.restore.caption': 'Adds what is missing and applies its settings',
   'backup.footnote': 'A backup never contains your sign-in or your holdings.',
   'backup.restored': 'Backup restored',
-  'backup.restoredPartly': 'Restored, except for what your plan can’t hold: {names}',
+  'backup.restoredPartly.one': 'Restored, except 1 widget setup that has no free number',
+  'backup.restoredPartly.other': 'Restored, except {count} widget setups that have no free number',
   'backup.createFailed': 'The backup couldn’t be saved.',
 } as const;

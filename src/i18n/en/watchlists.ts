@@ -15,7 +15,6 @@ export const watchlistsText = {
   'watchlists.picker.title': 'Your lists',
   'watchlists.picker.empty': 'Group symbols any way you like. Each list can have its own widget.',
   'watchlists.picker.reorder': 'Reorder',
-  'watchlists.alerts': 'Alerts',
   'watchlists.symbolCount.one': '1 symbol',
   'watchlists.symbolCount.other': '{count} symbols',
   'watchlists.new': 'New list',
