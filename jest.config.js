@@ -1,3 +1,6 @@
+// Expected times in the tests are in UTC.
+process.env.TZ = 'UTC';
+
 function defineProject(platform) {
   const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
   return {

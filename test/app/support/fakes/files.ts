@@ -1,3 +1,3 @@
 export function createFileFakes() {
-  return {};
+  return { files: { pickFile: jest.fn(), shareJsonFile: jest.fn(), shareText: jest.fn() } };
 }

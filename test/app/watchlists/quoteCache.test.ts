@@ -1,0 +1,62 @@
+import { fetchQuotes } from '@/lib/quotes';
+import { selectIsOffline, useConnectivityStore } from '@/stores/connectivity';
+import { evictUnusedQuotes, saveQuotes, useQuotesStore } from '@/stores/quotes';
+
+import { buildQuote } from '../../fixtures/market';
+import { setUpTestApp } from '../support/testApp';
+
+const app = setUpTestApp();
+const getCachedQuotes = () => useQuotesStore.getState().quotes;
+const isOffline = () => selectIsOffline(useConnectivityStore.getState());
+const buildSymbols = (count) => Array.from({ length: count }, (_, index) => `S${index}`);
+
+it('keeps the newer quote when a slow reply arrives after it', () => {
+  saveQuotes([buildQuote({ last: '201', asOf: '2027-01-06T16:00:00Z' })]);
+  saveQuotes([buildQuote({ last: '199', asOf: '2027-01-06T15:59:00Z' })]);
+  expect(getCachedQuotes().AAPL.last).toBe('201');
+});
+
+it('does not notify subscribers of an identical quote', () => {
+  saveQuotes([buildQuote()]);
+  const quotesBefore = getCachedQuotes();
+  saveQuotes([buildQuote()]);
+  expect(getCachedQuotes()).toBe(quotesBefore);
+});
+
+it('evicts the oldest unused quotes and keeps the used ones', () => {
+  const symbols = buildSymbols(150);
+  saveQuotes(symbols.map((symbol) => buildQuote({ symbol })));
+  evictUnusedQuotes(new Set(['S0']));
+  expect(Object.keys(getCachedQuotes())).toEqual(['S0', ...symbols.slice(50)]);
+});
+
+it('sends reserved characters to the server unchanged', async () => {
+  await fetchQuotes(['M&M.NS', '^GSPC', 'EURUSD=X']);
+  expect(app.server.getRequests('GET /quotes')[0].query).toEqual({
+    symbols: 'M&M.NS,^GSPC,EURUSD=X',
+  });
+});
+
+it("splits a request that exceeds the server's symbol limit", async () => {
+  await fetchQuotes(buildSymbols(250));
+  expect(app.server.getRequests('GET /quotes')).toHaveLength(2);
+});
+
+it.each([
+  ['a 500', { code: 'internal_error', message: 'Internal server error' }, 500],
+  ['a page from a proxy', '<html>Bad gateway</html>', 502],
+  ['a 200 with a malformed body', { quotes: 'none' }, 200],
+])('counts %s as offline', async (_label, body, status) => {
+  app.server.setReply('GET /quotes', body, status);
+  await expect(fetchQuotes(['AAPL'])).rejects.toThrow();
+  expect(isOffline()).toBe(true);
+});
+
+it('counts a slow server as offline until its reply arrives', async () => {
+  const offlineStates = [];
+  const unsubscribe = useConnectivityStore.subscribe(() => offlineStates.push(isOffline()));
+  app.server.switches.latencyMs = 6_500;
+  await fetchQuotes(['AAPL']);
+  unsubscribe();
+  expect(offlineStates).toEqual([true, false]);
+});
