@@ -27,21 +27,25 @@ CREATE TABLE sessions (
 
 CREATE INDEX sessions_by_user ON sessions (user_id);
 
--- One row follows a sign-in through three stages: emailed code, authorization code, session.
-CREATE TABLE sign_in_attempts (
+-- A code that was emailed. With no authorization request, it confirms an account deletion.
+CREATE TABLE email_challenges (
   token_hash bytea PRIMARY KEY,
+  code_hash bytea NOT NULL,
+  email text NOT NULL,
+  authorization_request jsonb,
+  attempt_count integer NOT NULL DEFAULT 0,
+  sent_at timestamptz NOT NULL
+);
+
+-- `session_id` is set once the code is redeemed, so that a replay can revoke that session.
+CREATE TABLE authorization_codes (
+  code_hash bytea PRIMARY KEY,
   email text NOT NULL,
   redirect_uri text NOT NULL,
   code_challenge text NOT NULL,
-  email_code_hash bytea,
-  email_sent_at timestamptz NOT NULL,
-  failure_count integer NOT NULL DEFAULT 0,
-  authorization_code_hash bytea UNIQUE,
-  session_id uuid REFERENCES sessions ON DELETE CASCADE,
+  session_id uuid,
   expires_at timestamptz NOT NULL
 );
-
-CREATE INDEX sign_in_attempts_by_session ON sign_in_attempts (session_id);
 
 -- Fixed-window counters that all server processes share.
 CREATE TABLE rate_limit_counters (

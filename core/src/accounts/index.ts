@@ -1,3 +1,3 @@
-export * from './oauth';
+export * from './endpoints';
 export * from './products';
 export * from './schemas';

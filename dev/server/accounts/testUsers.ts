@@ -36,8 +36,7 @@ export function setTestUserTier(
   tier: Tier,
   expiresAt: Instant | null = null,
 ): Promise<void> {
-  const entitlement =
-    tier === 'free' ? FREE_ENTITLEMENT : { tier, expiresAt, source: 'apple' as const };
+  const entitlement = tier === 'free' ? FREE_ENTITLEMENT : { tier, expiresAt, source: null };
   return runInTransaction(context.database, (transaction) =>
     saveEntitlement(transaction, userId, entitlement, null),
   );

@@ -9,10 +9,10 @@ import { generateToken, hashSecret } from './secrets';
 /** The `security` value in the schema of a route that needs a session. */
 export const SESSION_SECURITY = [{ session: [] }];
 
-/** A guest cannot sign in again, so only accounts have an absolute limit. `$1` is the time. */
-const SESSION_EXPIRED_SQL = `(
+/** A guest cannot sign in again, so only an account's sessions expire. `$1` is the time. */
+const SESSION_EXPIRED_SQL = `(users.email IS NOT NULL AND (
   sessions.last_used_at <= $1::timestamptz - interval '180 days'
-  OR (users.email IS NOT NULL AND sessions.created_at <= $1::timestamptz - interval '365 days'))`;
+  OR sessions.created_at <= $1::timestamptz - interval '365 days'))`;
 
 export interface SessionUser {
   readonly id: string;
@@ -23,6 +23,7 @@ export interface SessionUser {
   readonly tier: Tier;
 }
 
+type AccountUser = SessionUser & { readonly email: string };
 type AuthenticatedRequest = Pick<FastifyRequest, 'headers'>;
 
 export async function createSession(
@@ -76,6 +77,10 @@ export async function findSessionUser(
   return user;
 }
 
+export function getBearerToken(request: AuthenticatedRequest): string | null {
+  return request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1] ?? null;
+}
+
 export function createUnauthorizedError(): HttpError {
   return new HttpError(401, 'unauthorized', 'Your session has ended. Sign in again.');
 }
@@ -85,7 +90,7 @@ export async function requireUser(
   { database, clock }: ServerContext,
   request: AuthenticatedRequest,
 ): Promise<SessionUser> {
-  const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+  const token = getBearerToken(request);
   const user = token ? await findSessionUser(database, token, clock.now()) : null;
   if (!user) throw createUnauthorizedError();
   return user;
@@ -95,7 +100,7 @@ export async function requireUser(
 export async function requireAccount(
   context: ServerContext,
   request: AuthenticatedRequest,
-): Promise<SessionUser> {
+): Promise<AccountUser> {
   const user = await requireUser(context, request);
   assertAccount(user);
   return user;
@@ -120,6 +125,6 @@ export function assertFeature(user: SessionUser, feature: PaidFeature): void {
   assertAccount(user);
 }
 
-function assertAccount(user: SessionUser): void {
+function assertAccount(user: SessionUser): asserts user is AccountUser {
   if (user.email === null) throw new HttpError(409, 'sign_in_required', 'Sign in to use this.');
 }

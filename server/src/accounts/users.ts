@@ -25,7 +25,7 @@ export async function upsertUser(
 ): Promise<string> {
   const { rows } = await database.query(
     `INSERT INTO users (email, created_at) VALUES ($1, $2)
-     ON CONFLICT (email) DO UPDATE SET email = excluded.email RETURNING id`,
+     ON CONFLICT (email) DO UPDATE SET created_at = users.created_at RETURNING id`,
     [email, toInstant(now)],
   );
   return rows[0].id;
