@@ -2,7 +2,8 @@ import { UserProfileSchema, type Tier } from '@tickpane/core';
 
 import { refreshAccount } from '@/lib/account/refreshAccount';
 import { addBearerToken, requestWithSession } from '@/lib/account/requestWithSession';
-import { startSession } from '@/lib/account/sessionToken';
+import { replaceSession } from '@/lib/account/sessionToken';
+import { signOut } from '@/lib/account/signOut';
 import { requestApi } from '@/lib/api/client';
 
 import { controlClient } from './control';
@@ -11,7 +12,8 @@ import { controlClient } from './control';
 export async function signInAsTestUser(tier: Tier): Promise<void> {
   const { token } = (await controlClient.post<{ token: string }>(`/logins/${tier}`, {})).data;
   const profile = await requestApi(UserProfileSchema, addBearerToken({ url: '/account' }, token));
-  await startSession(token, profile);
+  await signOut();
+  await replaceSession(async () => ({ token, profile }));
 }
 
 /** Upgrades or downgrades the app's current user without a purchase. */

@@ -46,6 +46,10 @@ function selectTier({ entitlement, renewsAt }: Session, now: number): Tier {
   return renewsAt ? entitlement.tier : getEffectiveTier(entitlement, now);
 }
 
+export function isRenewalDue({ entitlement, renewsAt }: Session, now: number): boolean {
+  return renewsAt !== null && getEffectiveTier(entitlement, now) === 'free';
+}
+
 export function useTier(): Tier {
   const session = useSessionStore();
   return useCurrentTimeStore((time) => selectTier(session, time.now));

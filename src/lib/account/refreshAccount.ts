@@ -1,16 +1,22 @@
-import { getEffectiveTier, UserProfileSchema } from '@tickpane/core';
+import { UserProfileSchema } from '@tickpane/core';
 
 import { getTimeContext } from '@/stores/currentTime';
-import { saveProfile, useSessionStore } from '@/stores/session';
+import { isRenewalDue, saveProfile, useSessionStore } from '@/stores/session';
 
 import { requestWithToken } from './requestWithSession';
 import { getSessionToken } from './sessionToken';
+import { revokeSignedOutToken } from './signOut';
 
 /** Fetches the user's plan. Does nothing without a session. */
 export async function refreshAccount(): Promise<void> {
+  void revokeSignedOutToken();
   try {
     const token = await getSessionToken();
-    if (token) saveProfile(await requestWithToken(token, UserProfileSchema, { url: '/account' }));
+    if (!token) return;
+    const { entitlement } = useSessionStore.getState();
+    const profile = await requestWithToken(token, UserProfileSchema, { url: '/account' });
+    // A purchase that completed during the request is newer than this reply.
+    if (useSessionStore.getState().entitlement === entitlement) saveProfile(profile);
   } catch (error) {
     lockUnconfirmedRenewal();
     throw error;
@@ -18,7 +24,7 @@ export async function refreshAccount(): Promise<void> {
 }
 
 function lockUnconfirmedRenewal(): void {
-  const { entitlement, renewsAt } = useSessionStore.getState();
-  const isExpired = getEffectiveTier(entitlement, getTimeContext().now) === 'free';
-  if (renewsAt && isExpired) useSessionStore.setState({ renewsAt: null });
+  if (isRenewalDue(useSessionStore.getState(), getTimeContext().now)) {
+    useSessionStore.setState({ renewsAt: null });
+  }
 }

@@ -53,8 +53,17 @@ export function ensureSessionToken(): Promise<string> {
   return pendingToken;
 }
 
-export function startSession(token: string, profile: UserProfile): Promise<void> {
-  return runExclusively(() => writeSession(token, profile));
+/**
+ * Other token operations wait for `obtainSession`, so a request that fails because its guest was
+ * just merged is retried as the account.
+ */
+export function replaceSession(
+  obtainSession: (currentToken: string | null) => Promise<{ token: string; profile: UserProfile }>,
+): Promise<void> {
+  return runExclusively(async () => {
+    const { token, profile } = await obtainSession(await readToken());
+    await writeSession(token, profile);
+  });
 }
 
 /** Returns to free mode, unless a newer session has already replaced `token`. */

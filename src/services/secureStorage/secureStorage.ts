@@ -1,4 +1,5 @@
-export type SecretKey = 'tickpane.sessionToken' | 'tickpane.pendingSignIn';
+export type SecretKey =
+  'tickpane.sessionToken' | 'tickpane.pendingSignIn' | 'tickpane.tokenToRevoke';
 
 /** Encrypted storage for secrets. It is readable from background tasks. */
 export interface SecureStorage {

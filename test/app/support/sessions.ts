@@ -1,6 +1,6 @@
 import type { Tier, UserProfile } from '@tickpane/core';
 
-import { startSession } from '@/lib/account/sessionToken';
+import { replaceSession } from '@/lib/account/sessionToken';
 
 import { buildProfile } from '../../fixtures/accounts';
 
@@ -19,6 +19,6 @@ export function allowGuestSession(app) {
 export async function signInAs(app, tier: Tier, overrides?: Partial<UserProfile>) {
   const profile = buildProfile(tier, overrides);
   app.server.setReply('GET /account', profile);
-  await startSession('account-token', profile);
+  await replaceSession(async () => ({ token: 'account-token', profile }));
   return profile;
 }

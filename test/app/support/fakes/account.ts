@@ -7,6 +7,7 @@ export function createAccountFakes() {
       removeItem: async (key) => void secrets.delete(key),
     },
     billing: {
+      store: 'apple',
       getProducts: jest.fn(async () => []),
       purchase: jest.fn(async () => ({ status: 'canceled' })),
       restore: jest.fn(async () => []),

@@ -1,0 +1,104 @@
+import { PAID_TIERS, PRIVACY_PATH, TERMS_PATH } from '@tickpane/core';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { View } from 'react-native';
+
+import { StackScreen } from '@/components/shell/Screen';
+import { AppText, Banner, Button } from '@/components/ui';
+import { useIsStoreBusy, useProducts, useRestorePurchases } from '@/hooks/usePlans';
+import { useSignIn } from '@/hooks/useSignIn';
+import { getText } from '@/i18n';
+import { getStoreName } from '@/lib/account/planText';
+import { openLink } from '@/lib/links';
+import { getServices } from '@/services/registry';
+import { useIsSignedIn, useTier } from '@/stores/session';
+import { useTheme } from '@/theme';
+
+import { PaidPlanCard } from './PaidPlanCard';
+import { PlanCard } from './PlanCard';
+
+const LEGAL_LINKS = [
+  { path: PRIVACY_PATH, labelKey: 'plans.privacyLink' },
+  { path: TERMS_PATH, labelKey: 'plans.termsLink' },
+] as const;
+
+export function PlansScreen() {
+  const { tw } = useTheme();
+  const currentTier = useTier();
+  const needsSignIn = !useIsSignedIn() && currentTier !== 'free';
+  const products = useProducts();
+  return (
+    <StackScreen
+      title={getText('plans.title')}
+      actions={<RestoreButton />}
+      footer={needsSignIn && <SignInPrompt />}
+    >
+      <AppText role="heading" variant="headline" className="max-w-72 px-1 pt-1">
+        {getText('plans.headline')}
+      </AppText>
+      <View style={tw('gap-3')}>
+        {products.isError && (
+          <Banner
+            icon={CloudOff}
+            title={getText('plans.lookupFailed')}
+            action={{ label: getText('common.retry'), onPress: () => void products.refetch() }}
+          />
+        )}
+        {PAID_TIERS.map((tier) => (
+          <PaidPlanCard key={tier} tier={tier} products={products} />
+        ))}
+        <PlanCard tier="free" isCurrent={currentTier === 'free'} />
+      </View>
+      <SubscriptionTerms />
+    </StackScreen>
+  );
+}
+
+function RestoreButton() {
+  const { mutate, isPending } = useRestorePurchases();
+  const isStoreBusy = useIsStoreBusy();
+  return (
+    <Button
+      label={getText('plans.restore')}
+      variant="bare"
+      isLoading={isPending}
+      isDisabled={isStoreBusy}
+      onPress={() => mutate()}
+      className="px-3"
+    />
+  );
+}
+
+function SignInPrompt() {
+  const { signIn, isSigningIn } = useSignIn();
+  return (
+    <>
+      <AppText variant="small" color="secondary" className="text-center">
+        {getText('plans.signInMessage')}
+      </AppText>
+      <Button label={getText('account.signIn')} isLoading={isSigningIn} onPress={signIn} />
+    </>
+  );
+}
+
+function SubscriptionTerms() {
+  const { tw } = useTheme();
+  const { apiUrl, billing } = getServices();
+  return (
+    <View style={tw('gap-1')}>
+      <AppText variant="caption" color="secondary" className="px-2 text-center">
+        {getText('plans.terms', { store: getStoreName(billing.store) })}
+      </AppText>
+      <View style={tw('flex-row flex-wrap justify-center')}>
+        {LEGAL_LINKS.map(({ path, labelKey }) => (
+          <Button
+            key={path}
+            label={getText(labelKey)}
+            variant="bare"
+            size="small"
+            onPress={() => void openLink(apiUrl + path)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
