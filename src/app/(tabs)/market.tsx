@@ -1,5 +1,1 @@
-import { TabScreen } from '@/components/shell/Screen';
-
-export default function Route() {
-  return <TabScreen title="market" />;
-}
+export { MarketScreen as default } from '@/components/market/MarketScreen';

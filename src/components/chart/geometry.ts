@@ -1,0 +1,71 @@
+import { formatNumber, type BarSeries, type Decimal } from '@tickpane/core';
+import { ticks, tickStep } from 'd3-array';
+
+export const PLOT_HEIGHT = 208;
+export const TIME_AXIS_HEIGHT = 22;
+export const VOLUME_HEIGHT = 24;
+
+const PRICE_TOP = 10;
+const PRICE_BOTTOM = PLOT_HEIGHT - VOLUME_HEIGHT - 6;
+const PRICE_TICK_COUNT = 4;
+const PRICE_LABEL_DIGIT_WIDTH = 7;
+const PRICE_LABEL_MARGIN = 10;
+
+/** A flat series is drawn in a band of this share of its price. */
+const FLAT_SERIES_PADDING = 0.005;
+
+/** Plain data, so that worklets can copy it to the UI thread. */
+export interface ChartGeometry {
+  readonly plotWidth: number;
+  /** Every bar has the same width, so closed hours take none. */
+  readonly barWidth: number;
+  readonly minPrice: number;
+  readonly maxPrice: number;
+  readonly priceTicks: readonly { readonly price: number; readonly label: string }[];
+}
+
+/** The previous close, which only the one-day chart draws. */
+export function getBaseline(series: BarSeries): Decimal | null {
+  return series.range === '1D' ? series.prevClose : null;
+}
+
+/** `series` must have at least one bar. */
+export function computeGeometry(series: BarSeries, width: number): ChartGeometry {
+  const prices = series.bars
+    .flatMap((bar) => [bar.l, bar.h])
+    .concat(getBaseline(series) ?? [])
+    .map(Number);
+  const low = Math.min(...prices);
+  const high = Math.max(...prices);
+  const padding = low === high ? low * FLAT_SERIES_PADDING : 0;
+  const minPrice = low - padding;
+  const maxPrice = high + padding;
+
+  const step = tickStep(minPrice, maxPrice, PRICE_TICK_COUNT);
+  const decimalPlaces = step >= 1 ? 0 : Math.max(Math.ceil(-Math.log10(step)), 2);
+  const priceTicks = ticks(minPrice, maxPrice, PRICE_TICK_COUNT).map((price) => ({
+    price,
+    label: formatNumber(price, decimalPlaces),
+  }));
+
+  const labelLength = Math.max(...priceTicks.map(({ label }) => label.length));
+  const plotWidth = width - labelLength * PRICE_LABEL_DIGIT_WIDTH - PRICE_LABEL_MARGIN;
+  return { plotWidth, barWidth: plotWidth / series.bars.length, minPrice, maxPrice, priceTicks };
+}
+
+export function getBarX(geometry: ChartGeometry, index: number): number {
+  'worklet';
+  return (index + 0.5) * geometry.barWidth;
+}
+
+export function getPriceY({ minPrice, maxPrice }: ChartGeometry, price: Decimal | number): number {
+  'worklet';
+  const share = (Number(price) - minPrice) / (maxPrice - minPrice);
+  return PRICE_BOTTOM - share * (PRICE_BOTTOM - PRICE_TOP);
+}
+
+/** The index of the bar under `x`, or of the nearest bar when `x` is outside the plot. */
+export function getBarIndex({ plotWidth, barWidth }: ChartGeometry, x: number): number {
+  'worklet';
+  return Math.floor(Math.min(Math.max(x, 0), plotWidth - barWidth / 2) / barWidth);
+}
