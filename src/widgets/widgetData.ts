@@ -1,9 +1,12 @@
-import { EMPTY_WIDGET_DATA, type WidgetData } from '@tickpane/core';
+import type { WidgetData } from '@tickpane/core';
 import { useSyncExternalStore } from 'react';
 import { shallow } from 'zustand/shallow';
 
+import { useBarsStore } from '@/stores/bars';
 import { selectIsOffline, useConnectivityStore } from '@/stores/connectivity';
+import { useMarketStore } from '@/stores/market';
 import { useMarketDigestStore } from '@/stores/marketDigest';
+import { usePortfolioStore } from '@/stores/portfolio';
 import { usePortfolioDigestStore } from '@/stores/portfolioDigest';
 import { useQuotesStore } from '@/stores/quotes';
 import { useSessionStore } from '@/stores/session';
@@ -11,9 +14,12 @@ import { useSettingsStore } from '@/stores/settings';
 import { getWatchlists, useWatchlistsStore } from '@/stores/watchlists';
 
 const SOURCE_STORES = [
+  useBarsStore,
   useConnectivityStore,
   useMarketDigestStore,
+  useMarketStore,
   usePortfolioDigestStore,
+  usePortfolioStore,
   useQuotesStore,
   useSessionStore,
   useSettingsStore,
@@ -44,15 +50,22 @@ export function subscribeToWidgetData(listener: () => void): () => void {
 function readWidgetData(): WidgetData {
   const { entitlement, email } = useSessionStore.getState();
   const { changeColors, hideAmounts } = useSettingsStore.getState();
+  const { status, marketNews, companyNews } = useMarketStore.getState();
+  const { portfolio, news: portfolioNews } = usePortfolioStore.getState();
   return {
-    ...EMPTY_WIDGET_DATA,
     quotes: useQuotesStore.getState().quotes,
     watchlists: getWatchlists().map(({ id, name, items }) => ({
       id,
       name,
       symbols: items.map((item) => item.symbol),
     })),
+    bars: Object.values(useBarsStore.getState().series),
+    marketStatus: status,
+    marketNews,
+    companyNews,
     marketDigest: useMarketDigestStore.getState().digest,
+    portfolio,
+    portfolioNews,
     portfolioDigest: usePortfolioDigestStore.getState().digest,
     entitlement,
     isSignedIn: email !== null,

@@ -1,8 +1,12 @@
+export * from './appLinks';
 export * from './buildTree';
 export * from './catalog';
 export * from './chartPaths';
 export * from './data';
 export * from './fonts';
+export * from './iosFamilies';
+export * from './iosTimeline';
+export * from './iosTimelineRequest';
 export * from './lockScreen';
 export * from './needs';
 export * from './setup';
@@ -10,3 +14,5 @@ export * from './setupNumbers';
 export * from './timeline';
 export * from './tree';
 export { resolveWidgetSourceRef } from './sources';
+export { buildPalettes } from './styles/palettes';
+export { STYLE_TOKENS } from './styles/tokens';

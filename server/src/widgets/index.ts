@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { registerWidgetRoutes } from './routes';
 
-export const widgetsFeature: Feature = { registerRoutes: () => {}, jobs: [] };
+export const widgetsFeature: Feature = { registerRoutes: registerWidgetRoutes, jobs: [] };
