@@ -1,5 +1,1 @@
-import { TabScreen } from '@/components/shell/Screen';
-
-export default function Route() {
-  return <TabScreen title="widgets" />;
-}
+export { WidgetsScreen as default } from '@/components/widgets/WidgetsScreen';

@@ -26,6 +26,7 @@ import { IconButton } from './IconButton';
 
 const TITLE_BAR_HEIGHT = 64;
 const EDGE_PADDING = 16;
+const PAN_THRESHOLDS: [number, number] = [-6, 6];
 
 interface SheetProps extends PropsWithChildren {
   readonly title: string;
@@ -74,6 +75,9 @@ export function Sheet({
       stackBehavior="push"
       topInset={insets.top + EDGE_PADDING}
       enablePanDownToClose={!hasUnsavedChanges}
+      // Without these, the sheet's pan gesture takes horizontal drags from a slider on Android.
+      activeOffsetY={PAN_THRESHOLDS}
+      failOffsetX={PAN_THRESHOLDS}
       keyboardBlurBehavior="restore"
       backdropComponent={hasUnsavedChanges ? StaticBackdrop : DismissingBackdrop}
       backgroundComponent={SheetBackground}
