@@ -37,7 +37,7 @@ CREATE TABLE portfolio_accounts (
   cash jsonb NOT NULL,
   positions jsonb NOT NULL,
   as_of timestamptz NOT NULL,
-  transfers_fetched_on date,
+  activities_fetched_on date NOT NULL,
   PRIMARY KEY (user_id, id)
 );
 CREATE INDEX ON portfolio_accounts (connection_id);
@@ -49,11 +49,25 @@ CREATE TABLE portfolio_snapshots (
   date date NOT NULL,
   currency text NOT NULL,
   value numeric NOT NULL,
-  -- The net money in since the account's previous snapshot.
-  flow numeric NOT NULL,
-  is_flow_estimated boolean NOT NULL,
-  PRIMARY KEY (user_id, account_id, date)
+  -- The change since the account's previous snapshot that price moves do not explain.
+  estimated_flow numeric NOT NULL,
+  -- The net money in since that snapshot, resolved from `estimated_flow` and the activities.
+  flow numeric NOT NULL DEFAULT 0,
+  is_flow_estimated boolean NOT NULL DEFAULT false,
+  PRIMARY KEY (user_id, date, account_id)
 );
+CREATE INDEX ON portfolio_snapshots (user_id) WHERE is_flow_estimated;
+
+-- Daily sums in the account's currency. SnapTrade's ids change, so dates are replaced whole.
+CREATE TABLE portfolio_activities (
+  user_id uuid NOT NULL,
+  account_id text NOT NULL,
+  date date NOT NULL,
+  kind text NOT NULL CHECK (kind IN ('transfer', 'trade', 'income')),
+  amount numeric,
+  FOREIGN KEY (user_id, account_id) REFERENCES portfolio_accounts ON DELETE CASCADE
+);
+CREATE INDEX ON portfolio_activities (user_id, account_id, date);
 
 CREATE TABLE portfolio_group_snapshots (
   user_id uuid NOT NULL REFERENCES brokerage_users ON DELETE CASCADE,

@@ -1,3 +1,18 @@
-export * from './money';
+export { computeAllocation, getBoxLabels } from './allocation';
+export * from './boxSnapshots';
+export * from './flows';
+export type { AccountSnapshot, DatedRate, Snapshot } from './history';
+export {
+  apportionAmount,
+  convertAmount,
+  roundMoney,
+  sumKnownAmounts,
+  toMajorUnit,
+  type ExchangeRates,
+} from './money';
+export { valueReportedHoldings } from './positions';
+export { computeSnapshotValue, repricePosition } from './repricing';
 export * from './returns';
 export * from './schemas';
+export type * from './types';
+export * from './valuation';

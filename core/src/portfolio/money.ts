@@ -64,3 +64,23 @@ export function sumKnownAmounts(amounts: readonly (Decimal | null)[]): Decimal |
   const knownAmounts = amounts.filter((amount) => amount !== null);
   return knownAmounts.length > 0 ? roundMoney(sumDecimals(knownAmounts)) : null;
 }
+
+/**
+ * Splits `amount` in proportion to `weights`, whose sum must be positive. The shares have two
+ * decimals and sum to exactly `amount`: the largest remainders take the leftover hundredths.
+ */
+export function apportionAmount(
+  amount: Big.BigSource,
+  weights: readonly Big.BigSource[],
+): Decimal[] {
+  const hundredthCount = new Big(amount).times(100).round().toNumber();
+  const weightSum = sumDecimals(weights).toNumber();
+  const shares = weights.map((weight) => {
+    const exactShare = hundredthCount * (Number(weight) / weightSum);
+    return { count: Math.floor(exactShare), remainder: exactShare - Math.floor(exactShare) };
+  });
+  const leftoverCount = shares.reduce((rest, { count }) => rest - count, hundredthCount);
+  const sortedShares = [...shares].sort((a, b) => b.remainder - a.remainder);
+  for (const share of sortedShares.slice(0, leftoverCount)) share.count++;
+  return shares.map(({ count }) => roundMoney(new Big(count).times('0.01')));
+}

@@ -3,6 +3,9 @@ import * as v from 'valibot';
 import { DecimalSchema } from '../decimal';
 import { InstantSchema, IsoDateSchema } from '../time';
 
+/** The app route to which the linking portal redirects. */
+export const LINK_RETURN_PATH = 'portfolio';
+
 const NullableDecimalSchema = v.nullable(DecimalSchema);
 
 export const CurrencySchema = v.pipe(v.string(), v.regex(/^[A-Z]{3}$/, 'Expected a currency code'));

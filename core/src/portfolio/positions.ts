@@ -1,0 +1,138 @@
+import Big from 'big.js';
+
+import { sumDecimals, type Decimal } from '../decimal';
+import { detectBoxes } from './boxes';
+import { apportionAmount, convertAmount, roundMoney, sumMoney, type ExchangeRates } from './money';
+import type { Money } from './schemas';
+import type { Position, ReportedHoldings, ReportedPosition, SyncedAccount } from './types';
+
+/** Identifies a security across accounts and syncs. */
+export function getSecurityKey({ quoteSymbol, symbol, currency }: ReportedPosition): string {
+  return `${quoteSymbol ?? symbol}:${currency}`;
+}
+
+/** The value of `position` at `price`, or null when any factor is unknown. */
+export function computePositionValue(
+  { quantity, multiplier }: ReportedPosition,
+  price: Decimal | null,
+): Decimal | null {
+  if (quantity === null || price === null || multiplier === null) return null;
+  return roundMoney(new Big(quantity).times(price).times(multiplier));
+}
+
+/** Values one account's report. `previousPositions` are those of its last sync. */
+export function valueReportedHoldings(
+  accountId: string,
+  report: ReportedHoldings,
+  previousPositions: readonly Position[],
+  rates: ExchangeRates,
+): Pick<SyncedAccount, 'cash' | 'positions'> {
+  const cash = report.cash.flatMap(({ currency, amount }) =>
+    amount ? [{ currency, amount }] : [],
+  );
+  const positions = listCountedPositions(report, cash);
+  const remainderValues = apportionRemainder(report.total, cash, positions, rates);
+  const boxes = detectBoxes(accountId, positions);
+  // Three legs of a box can be worth many times the whole, so a box is valued whole or not at all.
+  const unpricedBoxes = positions
+    .filter(({ price }) => price === null)
+    .map((leg) => boxes.get(leg));
+  const previousByKey = new Map(previousPositions.map((item) => [getSecurityKey(item), item]));
+
+  function valuePosition(position: ReportedPosition): Position {
+    const box = boxes.get(position) ?? null;
+    const value =
+      box && unpricedBoxes.includes(box)
+        ? null
+        : (remainderValues.get(position) ?? computePositionValue(position, position.price));
+    const lastKnownValue =
+      value ?? previousByKey.get(getSecurityKey(position))?.lastKnownValue ?? null;
+    return { ...position, box, value, lastKnownValue, costBasis: computeCost(position, value) };
+  }
+  return { cash, positions: positions.map(valuePosition) };
+}
+
+function listCountedPositions(
+  report: ReportedHoldings,
+  cash: readonly Money[],
+): ReportedPosition[] {
+  const isInCashBalance = ({ isCashEquivalent, currency }: ReportedPosition): boolean =>
+    isCashEquivalent && cash.some((balance) => balance.currency === currency);
+  const positions = report.positions.filter(
+    (position) => !isInCashBalance(position) && Number(position.quantity ?? NaN) !== 0,
+  );
+
+  const isItemized = positions.length > 0 || cash.length > 0;
+  if (!isItemized && report.total && Number(report.total.amount) !== 0) {
+    return [buildUnpricedPosition('Other', 'Not itemized', report.total.currency, null)];
+  }
+  const unknownBalances = report.cash
+    .filter(({ amount }) => amount === null)
+    .map(({ currency }) => buildUnpricedPosition(currency, 'Cash not reported', currency, '1'));
+  return [...positions, ...unknownBalances];
+}
+
+function buildUnpricedPosition(
+  symbol: string,
+  name: string,
+  currency: string,
+  multiplier: Decimal | null,
+): ReportedPosition {
+  return {
+    symbol,
+    name,
+    currency,
+    multiplier,
+    quoteSymbol: null,
+    quantity: null,
+    price: null,
+    averageCost: null,
+    isCashEquivalent: false,
+    contract: null,
+  };
+}
+
+/**
+ * A bond's price can be per unit, per 100 or per 1,000. Positions with an unknown unit share what
+ * remains of `brokerTotal` after everything else, in proportion to quantity × price.
+ */
+function apportionRemainder(
+  brokerTotal: Money | null,
+  cash: readonly Money[],
+  positions: readonly ReportedPosition[],
+  rates: ExchangeRates,
+): Map<ReportedPosition, Decimal | null> {
+  const recipients = positions.filter(({ multiplier }) => multiplier === null);
+  if (!brokerTotal || recipients.length === 0) return new Map();
+
+  const knownValues = positions.map((position) => ({
+    currency: position.currency,
+    amount: computePositionValue(position, position.price) ?? '0',
+  }));
+  const known = sumMoney([...cash, ...knownValues], brokerTotal.currency, rates);
+  if (known.unconverted.length > 0) return new Map();
+
+  const weights = recipients.map(({ quantity, price }) =>
+    recipients.length === 1 ? new Big(1) : new Big(quantity ?? 0).times(price ?? 0).abs(),
+  );
+  if (sumDecimals(weights).eq(0)) return new Map();
+
+  const shares = apportionAmount(new Big(brokerTotal.amount).minus(known.total), weights);
+  return new Map(
+    recipients.map((position, index) => {
+      const share = weights[index]?.gt(0) ? (shares[index] ?? null) : null;
+      return [position, convertAmount(share, brokerTotal.currency, position.currency, rates)];
+    }),
+  );
+}
+
+function computeCost(position: ReportedPosition, value: Decimal | null): Decimal | null {
+  const { averageCost, price, multiplier } = position;
+  // Brokerages report a cost of 0 for transferred positions whose cost they do not know.
+  if (averageCost === null || Number(averageCost) === 0) return null;
+  const unitCost = new Big(averageCost).abs();
+  if (multiplier !== null) return computePositionValue(position, unitCost.toFixed());
+  return value && price && Number(price) !== 0
+    ? roundMoney(unitCost.times(value).div(price))
+    : null;
+}

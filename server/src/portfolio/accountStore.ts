@@ -1,0 +1,39 @@
+import type { IsoDate, SyncedAccount } from '@tickpane/core';
+
+import type { Queryable } from '../database/pool';
+
+export interface StoredAccount extends SyncedAccount {
+  readonly activitiesFetchedOn: IsoDate;
+  readonly isConnectionFailing: boolean;
+}
+
+export async function listAccounts(database: Queryable, userId: string): Promise<StoredAccount[]> {
+  const { rows } = await database.query<Omit<StoredAccount, 'asOf'> & { asOf: Date }>(
+    `SELECT accounts.id, connection_id AS "connectionId", name, currency, cash, positions,
+            as_of AS "asOf", activities_fetched_on AS "activitiesFetchedOn",
+            connections.state = 'error' AS "isConnectionFailing"
+     FROM portfolio_accounts accounts
+     JOIN brokerage_connections connections ON connections.id = connection_id
+     WHERE accounts.user_id = $1 ORDER BY name, accounts.id`,
+    [userId],
+  );
+  return rows.map((row) => ({ ...row, asOf: row.asOf.toISOString() }));
+}
+
+export async function saveAccount(
+  transaction: Queryable,
+  userId: string,
+  { id, connectionId, name, currency, cash, positions, asOf }: SyncedAccount,
+  activitiesFetchedOn: IsoDate,
+): Promise<void> {
+  const holdingsJson = [JSON.stringify(cash), JSON.stringify(positions)];
+  await transaction.query(
+    `INSERT INTO portfolio_accounts
+       (user_id, id, connection_id, name, currency, cash, positions, as_of, activities_fetched_on)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+     ON CONFLICT (user_id, id) DO UPDATE
+     SET (connection_id, name, currency, cash, positions, as_of, activities_fetched_on) =
+       ($3, $4, $5, $6, $7, $8, $9)`,
+    [userId, id, connectionId, name, currency, ...holdingsJson, asOf, activitiesFetchedOn],
+  );
+}
