@@ -20,7 +20,7 @@ const BARS_TTL_MS: Record<ChartRange, number> = {
   '1M': 15 * MINUTE_MS,
   '6M': 15 * MINUTE_MS,
   '1Y': 15 * MINUTE_MS,
-  '5Y': HOUR_MS,
+  '5Y': 15 * MINUTE_MS,
 };
 
 interface ValueCaches {

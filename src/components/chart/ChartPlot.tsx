@@ -11,7 +11,7 @@ import { getBaseline, getPriceY, PLOT_HEIGHT, type ChartGeometry } from './geome
 import { computeRangeChange } from './rangeChange';
 import { listTimeTicks } from './timeAxis';
 
-const MIN_TIME_LABEL_GAP = 42;
+const MAX_TIME_LABEL_WIDTH = 40;
 const AXIS_LABEL_PROPS = {
   variant: 'tab',
   weight: 'medium',
@@ -40,13 +40,9 @@ export function ChartPlot({ series, geometry, width, showsCandles }: ChartPlotPr
     ...tick,
     y: getPriceY(geometry, tick.price),
   }));
-  const timeTicks = listTimeTicks(
-    series,
-    { now: 0, getUtcOffsetMinutes },
-    MIN_TIME_LABEL_GAP / barWidth,
-  )
+  const timeTicks = listTimeTicks(series, { now: 0, getUtcOffsetMinutes }, barWidth)
     .map((tick) => ({ ...tick, x: tick.index * barWidth }))
-    .filter(({ x }) => x + MIN_TIME_LABEL_GAP <= width);
+    .filter(({ x }) => x + MAX_TIME_LABEL_WIDTH <= width);
 
   return (
     <View aria-hidden style={tw('absolute inset-0')}>

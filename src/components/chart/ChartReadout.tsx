@@ -17,8 +17,8 @@ import { formatBarTime } from './timeAxis';
 import { useActiveIndex, type SharedBarIndex } from './useActiveIndex';
 
 const PRICE_COLUMNS = [
-  ['o', 'c'],
-  ['h', 'l'],
+  ['o', 'l'],
+  ['h', 'c'],
 ] as const;
 
 /** The readout keeps the height of the summary that it covers, so that the plot never moves. */

@@ -13,7 +13,10 @@ import {
   type TimeContext,
 } from '@tickpane/core';
 
-export interface TimeTick {
+const LABEL_CHARACTER_WIDTH = 7;
+const LABEL_GAP = 16;
+
+interface TimeTick {
   readonly index: number;
   readonly label: string;
 }
@@ -37,12 +40,8 @@ export function formatBarTime(series: BarSeries, bar: Bar, time: TimeContext): s
   return `${formatWeekday(getLocalIsoDate(bar.t, time))} ${formatClockTime(bar.t, time)}`;
 }
 
-/** Marks the bars that start an hour, day, month or year, at least `minIndexGap` bars apart. */
-export function listTimeTicks(
-  series: BarSeries,
-  time: TimeContext,
-  minIndexGap: number,
-): TimeTick[] {
+/** Marks the bars that start an hour, day, month or year, as many as fit without crowding. */
+export function listTimeTicks(series: BarSeries, time: TimeContext, barWidth: number): TimeTick[] {
   const labels = series.bars.map((bar) => formatPeriod(series, bar, time));
   // Ranges labeled by day start with a whole period. The others start partway through one.
   const isFirstPeriodWhole = series.range === '5D' || series.range === '1M';
@@ -50,6 +49,8 @@ export function listTimeTicks(
     .map((label, index) => ({ index, label }))
     .filter(({ index, label }) => (index === 0 ? isFirstPeriodWhole : label !== labels[index - 1]));
 
+  const labelLength = Math.max(...labels.map((label) => label.length));
+  const minIndexGap = (labelLength * LABEL_CHARACTER_WIDTH + LABEL_GAP) / barWidth;
   for (let stride = 1; ; stride++) {
     const ticks = periodStarts.filter((_tick, position) => position % stride === 0);
     const hasOverlap = ticks.some(

@@ -32,10 +32,10 @@ export function PriceRangeBar({ label, quote, low, high }: PriceRangeBarProps) {
       <AppText variant="caption" color="secondary">
         {label}
       </AppText>
-      <View style={tw('h-1.5 justify-center rounded-full bg-accent-line px-1.5')}>
+      <View style={tw('h-1.5 justify-center rounded-full bg-accent-line px-0.5')}>
         <View
           style={[
-            tw('-ml-[7px] h-3.5 w-3.5 rounded-full border-2 border-surface bg-accent'),
+            tw('-ml-1 h-5 w-2 rounded-full border-2 border-surface bg-accent'),
             { left: `${percent}%` },
           ]}
         />
