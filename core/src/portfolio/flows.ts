@@ -15,6 +15,10 @@ const MIN_ESTIMATE_FRACTION = 0.005;
 const MAX_REPORTING_DELAY_DAYS = 6;
 const NEIGHBOR_OFFSETS = [1, -1, 2, -2, 3, -3, 4, -4];
 
+/** The bounds within which a balance change, divided by an activity's amount, matches it. */
+const MIN_MATCH_RATIO = 0.5;
+const MAX_MATCH_RATIO = 2;
+
 export interface Activity {
   readonly date: IsoDate;
   /** Only a transfer is a flow. Income covers dividends, interest, fees and taxes. */
@@ -72,8 +76,13 @@ export function resolveFlows(
     activities: [],
   }));
 
+  // The opening balance may already include the link date's activities, so they are matched last.
   const linkDate = days[0]?.date ?? today;
-  for (const activity of activities.filter(({ date }) => date >= linkDate)) {
+  const orderedActivities = [
+    ...activities.filter(({ date }) => date > linkDate),
+    ...activities.filter(({ date }) => date === linkDate),
+  ];
+  for (const activity of orderedActivities) {
     const day = findActivityDay(days, activity);
     if (!day) continue;
     day.activities.push(activity);
@@ -103,19 +112,18 @@ function valueAtCurrentPrice(position: Position, current: Position | undefined):
   return roundMoney(new Big(current.lastKnownValue).times(position.quantity).div(current.quantity));
 }
 
-/** The nearest day whose balance moved by at least half the amount, or else the reported day. */
+/** The reported day, unless the balance moved by a similar amount on a nearby day instead. */
 function findActivityDay(days: readonly LedgerDay[], activity: Activity): LedgerDay | undefined {
   const foundIndex = days.findIndex(({ date }) => date >= activity.date);
   const reportedIndex = foundIndex === -1 ? days.length : foundIndex;
   const reportedDay = days[reportedIndex];
   if (activity.kind === 'trade' || !Number(activity.amount)) return reportedDay;
 
-  const neighbors = NEIGHBOR_OFFSETS.map((offset) => days[reportedIndex + offset]).filter(
-    (day) => day && isWithinReportingDelay(day.date, activity.date),
-  );
-  const matchingDay = [reportedDay, ...neighbors].find(
-    (day) => day && day.unexplained.toNumber() / Number(activity.amount) >= 0.5,
-  );
+  const getRatio = (day: LedgerDay): number => day.unexplained.toNumber() / Number(activity.amount);
+  if (reportedDay && getRatio(reportedDay) >= MIN_MATCH_RATIO) return reportedDay;
+  const matchingDay = NEIGHBOR_OFFSETS.flatMap((offset) => days[reportedIndex + offset] ?? [])
+    .filter((day) => isWithinReportingDelay(day.date, activity.date))
+    .find((day) => getRatio(day) >= MIN_MATCH_RATIO && getRatio(day) <= MAX_MATCH_RATIO);
   return matchingDay ?? reportedDay;
 }
 

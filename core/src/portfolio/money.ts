@@ -66,7 +66,7 @@ export function sumKnownAmounts(amounts: readonly (Decimal | null)[]): Decimal |
 }
 
 /**
- * Splits `amount` in proportion to `weights`, whose sum must be positive. The shares have two
+ * Splits `amount` in proportion to `weights`, whose sum must not be zero. The shares have two
  * decimals and sum to exactly `amount`: the largest remainders take the leftover hundredths.
  */
 export function apportionAmount(
