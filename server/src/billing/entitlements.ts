@@ -12,8 +12,8 @@ import { applyAlertLimits } from '../alerts/ownership';
 import type { ServerContext } from '../context';
 import { runInTransaction, type Database, type Transaction } from '../database/pool';
 
-/** Stores report a renewal a little after the period ends. The plan must not lock meanwhile. */
-const RENEWAL_LEEWAY = '2 hours';
+/** Time for the store to report a renewal and for the phone to fetch it, before widgets lock. */
+const RENEWAL_LEEWAY = '24 hours';
 
 interface BestSubscriptionRow {
   readonly tier: Tier;

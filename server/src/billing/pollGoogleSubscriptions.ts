@@ -36,7 +36,7 @@ async function findDueSubscriptions(context: ServerContext): Promise<StoreSubscr
             (extract(epoch FROM observed_at) * 1000)::float8 AS "observedAt"
      FROM subscriptions
      WHERE store = 'google' AND state <> 'replaced' AND (
-       observed_at <= $1::timestamptz - interval '1 day'
+       observed_at <= $1::timestamptz - interval '24 hours'
        OR (state = 'renewing' AND expires_at <= $1::timestamptz + interval '15 minutes'))
      ORDER BY state = 'inactive', expires_at LIMIT $2`,
     [toInstant(context.clock.now()), BATCH_SIZE],

@@ -60,10 +60,7 @@ function Price({ product }: ProductProps) {
         {displayPrice} <AppText color="secondary">{describePeriod(product)}</AppText>
       </AppText>
       {trial && !isCurrent && (
-        <Badge
-          label={getText(`plans.trial.${trial.unit}`, { count: trial.count })}
-          tone="success"
-        />
+        <Badge label={getPluralText(`plans.trial.${trial.unit}`, trial.count)} tone="success" />
       )}
     </View>
   );

@@ -7,7 +7,7 @@ import { AppText, Banner, Button } from '@/components/ui';
 import { useIsStoreBusy, useProducts, useRestorePurchases } from '@/hooks/usePlans';
 import { useSignIn } from '@/hooks/useSignIn';
 import { getText } from '@/i18n';
-import { getStoreName } from '@/lib/account/planText';
+import { getPlanName, getStoreName } from '@/lib/account/planText';
 import { openLink } from '@/lib/links';
 import { getServices } from '@/services/registry';
 import { useIsSignedIn, useTier } from '@/stores/session';
@@ -29,6 +29,7 @@ export function PlansScreen() {
   return (
     <StackScreen
       title={getText('plans.title')}
+      subtitle={getText('plans.subtitle', { plan: getPlanName(currentTier) })}
       actions={<RestoreButton />}
       footer={needsSignIn && <SignInPrompt />}
     >

@@ -147,7 +147,7 @@ describe('polling', () => {
     requestedTokens = [];
   });
 
-  it('finds a renewal within the hour', async () => {
+  it('finds a renewal as soon as it is due', async () => {
     await runPollAt(EXPIRY - HOUR_MS);
     setPurchase({ token, expiry: EXPIRY + 30 * DAY_MS });
     await runPollAt(EXPIRY);

@@ -17,7 +17,7 @@ body {
   display: flex; flex-direction: column; max-width: 460px; min-height: 100dvh;
   margin: auto; padding: 24px 24px 8px; overflow-wrap: anywhere;
   background: var(--canvas); color: var(--secondary);
-  font: 1rem/1.5 Inter, system-ui, sans-serif;
+  font: 1rem/1.5 Inter, -apple-system, BlinkMacSystemFont, Roboto, 'Segoe UI', Arial, sans-serif;
 }
 header { display: flex; align-items: center; gap: 10px; font-size: 1.125rem; font-weight: 800; }
 header svg { width: 36px; height: 36px; }
@@ -34,7 +34,7 @@ ul { display: grid; gap: 6px; padding-left: 20px; }
 
 main > form { display: grid; gap: 8px; margin-top: 12px; }
 label, #error, .footnote, .notice { font-size: .875rem; }
-#error { color: var(--danger); }
+#error { margin-bottom: 4px; color: var(--danger); }
 .footnote { text-align: center; }
 .notice { padding: 12px 16px; border-radius: 12px; background: var(--warning-tint); color: var(--warning); }
 input, .boxes span { border: 1.5px solid var(--line); border-radius: 12px; background: var(--muted); }
