@@ -11,6 +11,6 @@ CREATE INDEX ON market_digests (generated_at);
 CREATE TABLE portfolio_digests (
   user_id uuid PRIMARY KEY REFERENCES brokerage_users ON DELETE CASCADE,
   id text NOT NULL DEFAULT 'portfolio-' || gen_random_uuid(),
-  slot_key text,
+  generated_at timestamptz,
   content jsonb
 );

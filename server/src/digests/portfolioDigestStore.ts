@@ -8,21 +8,15 @@ const INSERT_ROW_SQL = `
   INSERT INTO portfolio_digests (user_id)
   SELECT user_id FROM brokerage_users WHERE user_id = $1 FOR KEY SHARE`;
 
-interface StoredDigest {
-  readonly slotKey: string;
-  readonly content: PortfolioDigest;
-}
-
 export async function findPortfolioDigest(
   database: Queryable,
   userId: string,
-): Promise<StoredDigest | null> {
-  const { rows } = await database.query<StoredDigest>(
-    `SELECT slot_key AS "slotKey", content FROM portfolio_digests
-     WHERE user_id = $1 AND content IS NOT NULL`,
+): Promise<PortfolioDigest | null> {
+  const { rows } = await database.query<{ content: PortfolioDigest | null }>(
+    'SELECT content FROM portfolio_digests WHERE user_id = $1',
     [userId],
   );
-  return rows[0] ?? null;
+  return rows[0]?.content ?? null;
 }
 
 /** Returns the id that `savePortfolioDigest` requires, or null for a user with no brokerage. */
@@ -37,17 +31,15 @@ export async function reservePortfolioDigest(
   return rows[0]?.id ?? null;
 }
 
-/** Returns false when the reservation for `digest.id` was canceled. */
+/** Does nothing when the reservation for `digest.id` was canceled. */
 export async function savePortfolioDigest(
   database: Queryable,
-  slotKey: string,
   digest: PortfolioDigest,
-): Promise<boolean> {
-  const { rowCount } = await database.query(
-    'UPDATE portfolio_digests SET slot_key = $3, content = $4 WHERE user_id = $1 AND id = $2',
-    [digest.userId, digest.id, slotKey, digest],
+): Promise<void> {
+  await database.query(
+    'UPDATE portfolio_digests SET generated_at = $3, content = $4 WHERE user_id = $1 AND id = $2',
+    [digest.userId, digest.id, digest.generatedAt, digest],
   );
-  return rowCount === 1;
 }
 
 /**
@@ -57,22 +49,22 @@ export async function savePortfolioDigest(
 export async function deletePortfolioDigest(database: Queryable, userId: string): Promise<void> {
   await database.query(
     `${INSERT_ROW_SQL}
-     ON CONFLICT (user_id) DO UPDATE SET id = EXCLUDED.id, slot_key = NULL, content = NULL`,
+     ON CONFLICT (user_id) DO UPDATE SET id = EXCLUDED.id, generated_at = NULL, content = NULL`,
     [userId],
   );
 }
 
-/** Entitled users with a synced account and no digest for `slotKey`. */
+/** Entitled users with a synced account and no digest written at or after `since`. */
 export async function listUsersWithoutDigest(
   database: Queryable,
-  slotKey: string,
+  since: number,
   now: number,
 ): Promise<string[]> {
   const { rows } = await database.query<{ id: string }>(
     `SELECT users.id FROM users LEFT JOIN portfolio_digests digests ON digests.user_id = users.id
-     WHERE get_effective_tier(users, $1) = ANY($2) AND digests.slot_key IS DISTINCT FROM $3
+     WHERE get_effective_tier(users, $1) = ANY($2) AND coalesce(digests.generated_at < $3, true)
        AND EXISTS (SELECT FROM portfolio_accounts WHERE user_id = users.id)`,
-    [toInstant(now), DIGEST_TIERS, slotKey],
+    [toInstant(now), DIGEST_TIERS, toInstant(since)],
   );
   return rows.map(({ id }) => id);
 }
