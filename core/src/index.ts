@@ -5,6 +5,7 @@ export * from './arrays';
 export * from './backup';
 export * from './decimal';
 export * from './digests';
+export * from './format/companyNames';
 export * from './format/dates';
 export * from './format/numbers';
 export * from './market';

@@ -19,7 +19,8 @@ const MAX_SENTENCE_TOKEN_COUNT = 50;
 const MAX_SUBJECT_TOKEN_COUNT = 7;
 
 /** A question or an order that is made entirely of words that an alert can also use. */
-const OTHER_REQUEST_PATTERN = /^(is|are|has|have|when is|when 's|trade|get me) /;
+const OTHER_REQUEST_PATTERN =
+  /^(is(?! it possible)|are|has|have|when is|when 's|trade(?! desk)|get me) /;
 
 /** In "AAPL, NOW down 5%", the second ticker would otherwise pass as filler. */
 const TICKER_LIST_PATTERN = /\b(?!OK)[A-Z]{2,5}, ?[A-Z]{2,5}\b.*[a-z]/;

@@ -1,6 +1,10 @@
-import { isValidSymbol, normalizeSymbol, type SymbolMatch } from '@tickpane/core';
+import {
+  isValidSymbol,
+  normalizeSymbol,
+  shortenCompanyName,
+  type SymbolMatch,
+} from '@tickpane/core';
 
-import { shortenCompanyName } from '../companyNames';
 import type { MarketService } from '../market/marketService';
 import { KNOWN_NAMES } from './knownNames';
 import { getPhraseKey, tokenize } from './tokens';

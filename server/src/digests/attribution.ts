@@ -1,6 +1,7 @@
 import {
   roundDecimal,
   roundMoney,
+  shortenCompanyName,
   sumDecimals,
   type AllocationEntry,
   type AttributionNote,
@@ -9,7 +10,6 @@ import {
 } from '@tickpane/core';
 import Big from 'big.js';
 
-import { shortenCompanyName } from '../companyNames';
 import { sanitizeText } from './prose';
 
 /** One holding's part in the day's gain. */
