@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Button, SegmentedControl, Sheet, type Choice } from '@/components/ui';
 import { useAlertDraft, type AlertDraft } from '@/hooks/useAlertDraft';
+import { useSignIn } from '@/hooks/useSignIn';
 import { getText } from '@/i18n';
 import { deleteAlertWithUndo, saveAlert } from '@/lib/alerts/alertActions';
 import { openPlans } from '@/lib/navigation';
@@ -73,7 +74,7 @@ export function AlertSheet({ alert, symbol, onClose }: AlertSheetProps) {
 function useSentenceLock(closeSheet: () => void): SentenceLock | null {
   const tier = useTier();
   const isSignedIn = useIsSignedIn();
-  const signIn = closeSheet;
+  const { signIn } = useSignIn();
 
   if (!hasFeature(tier, 'naturalLanguageAlerts')) {
     return {
