@@ -3,6 +3,7 @@ import type { TimeContext } from '../time';
 import { WIDGET_CATALOG, type WidgetDimensions, type WidgetSize, type WidgetType } from './catalog';
 import type { WidgetData } from './data';
 import type { LayoutContext, WidgetContent, WidgetLayout } from './layout/context';
+import { replaceDotMatrixPunctuation } from './layout/dotMatrix';
 import { scaleNode } from './layout/scale';
 import { LINKS } from './links';
 import { createFrame, describeContent, getBodyArea } from './parts/frame';
@@ -68,7 +69,7 @@ export function buildWidgetTree(
     radius: style.cornerRadius,
     link: content.link,
     label: describeContent(content, time),
-    root: scaleNode(createFrame(context, content, dimensions), scale),
+    root: scaleNode(replaceDotMatrixPunctuation(createFrame(context, content, dimensions)), scale),
   };
 }
 

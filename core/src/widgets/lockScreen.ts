@@ -4,6 +4,7 @@ import type { TimeContext } from '../time';
 import type { LockScreenFamily, WidgetDimensions } from './catalog';
 import type { WidgetData } from './data';
 import type { LayoutContext, WidgetContent } from './layout/context';
+import { replaceDotMatrixPunctuation } from './layout/dotMatrix';
 import { createColumn, createRow, measureWidth, SPACER } from './layout/nodes';
 import { scaleNode } from './layout/scale';
 import { createNumber, createText } from './layout/text';
@@ -75,7 +76,7 @@ export function buildLockScreenTree(
     radius: 0,
     link: glance.link,
     label: describeContent(glance, time),
-    root: scaleNode(ARRANGEMENTS[family](context, glance), 1),
+    root: scaleNode(replaceDotMatrixPunctuation(ARRANGEMENTS[family](context, glance)), 1),
   };
 }
 

@@ -59,6 +59,8 @@ export interface TextNode extends Sized {
   readonly color: WidgetColor;
   /** Leading-aligned by default. */
   readonly align?: 'center' | 'end';
+  /** Moves the glyphs down without affecting the layout. */
+  readonly offsetY?: number;
 }
 
 /**

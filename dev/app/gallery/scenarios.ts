@@ -75,8 +75,8 @@ const LONG_DATA = {
 };
 
 export const SCENARIOS = {
-  Normal: defineScenario({}),
-  'Long symbols': defineScenario(LONG_DATA, {}, 24),
+  Normal: defineScenario({ portfolioDigest: null }),
+  'Long symbols': defineScenario(LONG_DATA),
   'Huge and tiny prices': defineScenario({
     ...buildListData('Extremes', EXTREME_QUOTES),
     portfolio: EXTREME_PORTFOLIO,
@@ -96,7 +96,7 @@ export const SCENARIOS = {
   Locked: defineScenario({ entitlement: FREE_ENTITLEMENT }, { sourceRef: 'DELETED' }, 10),
   'Hidden amounts': defineScenario({ hideAmounts: true, changeColors: 'blueOrange' }),
   'Larger text': defineScenario({}, { largerText: true }),
-  'Larger, long symbols': defineScenario(LONG_DATA, { largerText: true }),
+  'Larger, long symbols': defineScenario(LONG_DATA, { largerText: true }, 24),
   Transparent: defineScenario({}, { opacity: 0, textColor: 'light' }),
 };
 

@@ -36,6 +36,7 @@ export function WidgetNodeView({ node, palette, handlers }: NodeViewProps<Widget
               fontFamily: node.font,
               fontSize: node.size,
               lineHeight: node.height,
+              top: node.offsetY,
               color: palette[node.color],
               textAlign: TEXT_ALIGNMENTS[node.align ?? 'start'],
             },

@@ -27,6 +27,8 @@ export interface WidgetContent {
   readonly subtitle?: string;
   /** A few characters, such as `+4` or `1M`. */
   readonly badge?: string;
+  /** A few characters that follow the as-of time in the small size. */
+  readonly footnote?: string;
   readonly link: string;
   /** Spoken between the title and the as-of time. */
   readonly summary: readonly string[];

@@ -26,13 +26,11 @@ export function measureText(text: string, { font, size }: SizedFont): number {
   return (total / 100) * size * SAFETY_FACTOR;
 }
 
+/** Cuts between words where it can, since a cut inside a number would show a different number. */
 export function truncateText(text: string, font: SizedFont, maxWidth: number): string {
   if (measureText(text, font) <= maxWidth) return text;
-  const prefix = takeFittingPrefix(text, font, maxWidth - measureText(ELLIPSIS, font));
-  // A cut inside a number would show a different number, so the whole number goes.
-  const splitsNumber = /^[.,]?[\d%]/.test(text.slice(prefix.length));
-  const kept = splitsNumber ? prefix.replace(/ \S*\d[.,]?$/, '') : prefix;
-  return kept.replace(/[\s.,;:·]+$/, '') + ELLIPSIS;
+  const prefix = takeFittingWords(text, font, maxWidth - measureText(ELLIPSIS, font));
+  return prefix.replace(/[\s.,;:·]+$/, '') + ELLIPSIS;
 }
 
 /** Breaks `text` at spaces, or inside a word wider than a line, and truncates the last line. */
@@ -45,17 +43,15 @@ export function wrapText(
   const lines: string[] = [];
   let remainder = text.replace(/\s+/g, ' ').trim();
   while (remainder !== '' && lines.length < maxLineCount - 1) {
-    const prefixLength = takeFittingPrefix(remainder, font, maxWidth).length;
-    const spaceIndex = `${remainder} `.lastIndexOf(' ', prefixLength);
-    const lineLength = spaceIndex > 0 ? spaceIndex : prefixLength;
-    lines.push(remainder.slice(0, lineLength));
-    remainder = remainder.slice(lineLength).trimStart();
+    const line = takeFittingWords(remainder, font, maxWidth);
+    lines.push(line);
+    remainder = remainder.slice(line.length).trimStart();
   }
   if (remainder !== '' && maxLineCount > 0) lines.push(truncateText(remainder, font, maxWidth));
   return lines;
 }
 
-function takeFittingPrefix(text: string, font: SizedFont, maxWidth: number): string {
+function takeFittingWords(text: string, font: SizedFont, maxWidth: number): string {
   let width = 0;
   let length = 0;
   for (const character of text) {
@@ -63,7 +59,8 @@ function takeFittingPrefix(text: string, font: SizedFont, maxWidth: number): str
     if (width > maxWidth) break;
     length += character.length;
   }
-  return text.slice(0, length);
+  const spaceIndex = `${text} `.lastIndexOf(' ', length);
+  return text.slice(0, spaceIndex > 0 ? spaceIndex : length);
 }
 
 function getGlyphWidth(character: string, font: WidgetFont): number {

@@ -1,6 +1,6 @@
 import type { WidgetNode } from '../tree';
 
-const LENGTH_KEYS = ['width', 'height', 'gap', 'radius', 'size', 'stroke'] as const;
+const LENGTH_KEYS = ['width', 'height', 'gap', 'radius', 'size', 'stroke', 'offsetY'] as const;
 
 type Lengths = Partial<Record<(typeof LENGTH_KEYS)[number], number>> & {
   padding?: readonly number[];

@@ -6,8 +6,11 @@ import { ELLIPSIS, measureText, truncateText, wrapText } from './measureText';
 const LINE_HEIGHT_RATIO = 1.2;
 const PARAGRAPH_LINE_HEIGHT_RATIO = 1.27;
 
-/** These roles shrink before they are truncated, since a symbol's end tells listings apart. */
-const MIN_FONT_SIZES: Partial<Record<TextRole, number>> = { symbol: 8, title: 10.5 };
+/** Titles shrink to this size if that shows them whole. */
+const MIN_TITLE_SIZE = 9.5;
+
+/** Symbols stay this small even when truncated, since their last characters tell listings apart. */
+const MIN_SYMBOL_SIZE = 7.5;
 
 export interface TextOptions extends Pick<TextNode, 'align' | 'grow' | 'width'> {
   readonly role: TextRole;
@@ -28,7 +31,11 @@ interface ParagraphOptions extends Pick<TextOptions, 'role' | 'size' | 'color' |
 export function createText(style: StyleTokens, text: string, options: TextOptions): TextNode {
   const maxWidth = options.maxWidth ?? options.width ?? Infinity;
   const line = createLine(style, applyCase(style, text, options.role), options);
-  const node = shrinkToFit(line, maxWidth, MIN_FONT_SIZES[options.role] ?? line.size);
+  if (options.role === 'title') {
+    const title = shrinkToFit(line, maxWidth, 0);
+    if (title.size >= MIN_TITLE_SIZE) return title;
+  }
+  const node = options.role === 'symbol' ? shrinkToFit(line, maxWidth, MIN_SYMBOL_SIZE) : line;
   return { ...node, text: truncateText(node.text, node, maxWidth) };
 }
 
@@ -65,16 +72,18 @@ export function createParagraph(
 
 function createLine(style: StyleTokens, text: string, options: TextOptions): TextNode {
   const { role, size, color = getRoleColor(style, role), maxWidth, ...placement } = options;
-  const { font, scale } = style.typefaces[role];
+  const { font, scale, baselineShift } = style.typefaces[role];
   const height = Math.round(size * LINE_HEIGHT_RATIO);
-  return { kind: 'text', text, font, size: size * scale, height, color, ...placement };
+  const offsetY = baselineShift && baselineShift * size * scale;
+  return { kind: 'text', text, font, size: size * scale, height, color, offsetY, ...placement };
 }
 
 function shrinkToFit(node: TextNode, maxWidth: number, minSize: number): TextNode {
   const width = measureText(node.text, node);
   if (width <= maxWidth) return node;
   const fittingSize = Math.floor((10 * node.size * Math.floor(maxWidth)) / width) / 10;
-  return { ...node, size: Math.max(minSize, fittingSize) };
+  const size = Math.min(node.size, Math.max(minSize, fittingSize));
+  return { ...node, size, offsetY: node.offsetY && (node.offsetY * size) / node.size };
 }
 
 function applyCase(style: StyleTokens, text: string, role: TextRole): string {

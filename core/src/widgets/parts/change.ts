@@ -9,7 +9,8 @@ import type { Ticker } from './ticker';
 const DIRECTION_COLORS = { up: 'gain', down: 'loss', flat: 'muted' } as const;
 
 type Change = Pick<Ticker, 'changePct' | 'isStale'>;
-type FigureOptions = Omit<TextOptions, 'role' | 'color'> & Partial<Pick<TextOptions, 'role'>>;
+export type FigureOptions = Omit<TextOptions, 'role' | 'color'> &
+  Partial<Pick<TextOptions, 'role'>>;
 
 /** A stale figure turns gray rather than translucent, which keeps its contrast. */
 export function getChangeColor({ changePct, isStale }: Change): WidgetColor {

@@ -5,7 +5,7 @@ import type { BoxNode, ChartNode } from '../tree';
 import { getChangeColor } from './change';
 import type { Ticker } from './ticker';
 
-const MIN_CHART_HEIGHT = 12;
+export const MIN_CHART_HEIGHT = 12;
 
 /** A lower chart is drawn with a finer stroke. */
 const MIN_FULL_STROKE_HEIGHT = 34;

@@ -12,14 +12,15 @@ import {
 } from '../layout/nodes';
 import { createText, createWholeText } from '../layout/text';
 import type { StyleTokens } from '../styles/tokens';
-import type { StackNode, TextNode, WidgetColor } from '../tree';
+import type { StackNode, TextNode, WidgetColor, WidgetNode } from '../tree';
 
 const HEADER_HEIGHTS: Record<WidgetSize, number> = { small: 21, medium: 22, large: 26 };
 const TITLE_SIZES: Record<WidgetSize, number> = { small: 13.5, medium: 14, large: 16 };
-const FOOTER_HEIGHT = 14;
+const FOOTER_HEIGHT = 15;
 const AS_OF_SIZE = 10;
 const MIN_SUBTITLE_WIDTH = 48;
 const HEADER_GAP = 6;
+const CAP_HEIGHT_EMS = 0.7;
 
 const MASTHEAD_RULES = [
   createBox({ height: 1.5, fill: 'ink' }),
@@ -41,19 +42,12 @@ export function createFrame(
   content: WidgetContent,
   dimensions: WidgetDimensions,
 ): StackNode {
-  const { size, area } = context;
-  const footer =
-    size === 'small' &&
-    content.asOf &&
-    createAsOfButton(context, content.asOf, area.width, 'muted');
-  return createColumn(
-    [
-      createHeader(context, content),
-      createColumn(content.body, { grow: true }),
-      !!footer && createColumn([SPACER, footer], { height: FOOTER_HEIGHT }),
-    ],
-    { padding: getPadding(dimensions, size) },
-  );
+  const { size } = context;
+  const body = createColumn(content.body, { grow: true });
+  const footer = size === 'small' && createFooter(context, content);
+  return createColumn([createHeader(context, content), body, footer], {
+    padding: getPadding(dimensions, size),
+  });
 }
 
 export function describeContent(
@@ -87,6 +81,15 @@ function createAsOfButton(
 ): StackNode {
   const label = `As of ${formatTimestamp(asOf.instant, context.time)}`;
   return createRow([createAsOfText(context, asOf, maxWidth, color)], { action: 'refresh', label });
+}
+
+function createFooter(context: LayoutContext, { asOf, footnote }: WidgetContent): StackNode | null {
+  if (!asOf) return null;
+  const note =
+    !!footnote && createText(context.style, footnote, { role: 'caption', size: AS_OF_SIZE });
+  const maxWidth = context.area.width - (note ? measureWidth(note) + HEADER_GAP : 0);
+  const line = createRow([createAsOfButton(context, asOf, maxWidth, 'muted'), SPACER, note]);
+  return createColumn([SPACER, line], { height: FOOTER_HEIGHT });
 }
 
 function createHeader(context: LayoutContext, content: WidgetContent): StackNode {
@@ -135,11 +138,24 @@ function createTitleBar(context: LayoutContext, content: WidgetContent): StackNo
 
   const children =
     size === 'small' ? [dot, title, SPACER, badge] : [dot, title, subtitle, badge, SPACER, asOf];
-  return createRow(children, {
+  const alignedChildren = children.map((child) => child && alignBaseline(child, title));
+  return createRow(alignedChildren, {
     height: HEADER_HEIGHTS[size] - 5,
     gap: HEADER_GAP,
     ...(isBanner && bannerProps),
   });
+}
+
+/** Moves smaller text down to the baseline of `title`, unless it is centered on a fill. */
+function alignBaseline(node: WidgetNode, title: TextNode): WidgetNode {
+  if (node.kind === 'text' && node.size < title.size) {
+    return {
+      ...node,
+      offsetY: (node.offsetY ?? 0) + ((title.size - node.size) * CAP_HEIGHT_EMS) / 2,
+    };
+  }
+  if (node.kind !== 'row' || node.fill) return node;
+  return { ...node, children: node.children.map((child) => alignBaseline(child, title)) };
 }
 
 function createBadge(style: StyleTokens, text: string, color: WidgetColor): StackNode | TextNode {

@@ -11,7 +11,7 @@ import { createRule, insertBetween } from './rules';
 const MAX_HEADLINE_COUNT = 8;
 
 /** The least space that each headline needs around it. */
-const MIN_SPACING: Record<WidgetSize, number> = { small: 4, medium: 6, large: 9 };
+const MIN_SPACING: Record<WidgetSize, number> = { small: 4, medium: 6, large: 11 };
 
 interface HeadlineOptions {
   readonly height: number;

@@ -8,13 +8,13 @@ import {
   SPACER,
   type Child,
 } from '../layout/nodes';
-import { createNumber } from '../layout/text';
+import { createNumber, createText } from '../layout/text';
 import type { StackNode, TextNode } from '../tree';
 import { createChangeBadge, createChangeText, createValueText } from './change';
 import { createGrowingChart } from './chart';
 import type { Ticker } from './ticker';
 
-const FIGURE_GAP = 6;
+const FIGURE_GAP = 7;
 
 /**
  * One large value with its change, above a chart that takes the height left by `footer`.
@@ -31,7 +31,25 @@ export function createHero(
   const figures = createFigures(context, ticker, detail);
   const margin = createBox({ height: 5 });
   const height = area.height - measureHeight(figures, margin, ...footer);
-  return [figures, margin, createGrowingChart(style, ticker, { ...area, height }), ...footer];
+  const chart = ticker.sparkline?.points.length
+    ? createGrowingChart(style, ticker, { ...area, height })
+    : createMissingChartNote(context, height);
+  return [figures, margin, chart, ...footer];
+}
+
+function createMissingChartNote({ style }: LayoutContext, height: number): StackNode {
+  const note = createText(style, 'No chart yet', {
+    role: 'caption',
+    size: 11,
+    align: 'center',
+    grow: true,
+  });
+  if (height < note.height) return createRow([], { grow: true });
+  return createRow([note], {
+    grow: true,
+    fill: 'panel',
+    radius: Math.min(style.cardRadius, height / 3),
+  });
 }
 
 function createStackedFigures(context: LayoutContext, ticker: Ticker, detail?: string): StackNode {
@@ -49,7 +67,7 @@ function createInlineFigures(context: LayoutContext, ticker: Ticker, detail?: st
   const { style, size, area } = context;
   const badge = hasBadge(ticker) && createChangeBadge(style, ticker, 14);
   const freeWidth = area.width - measureWidth(badge) - 3 * FIGURE_GAP;
-  const figure = createMainFigure(context, ticker, size === 'large' ? 36 : 30, freeWidth);
+  const figure = createMainFigure(context, ticker, size === 'large' ? 34 : 30, freeWidth);
   const amount = !!detail && createNumber(style, detail, { role: 'caption', size: 13 });
   const showsAmount = measureWidth(figure, amount) <= freeWidth;
   return createRow([figure, SPACER, showsAmount && amount, badge], { gap: FIGURE_GAP });

@@ -16,7 +16,7 @@ import { createNoDataNotice, createNotice } from './notice';
 /** Larger amounts are shown without cents. */
 const MAX_AMOUNT_WITH_CENTS = 1000;
 
-export type PortfolioContent = Pick<WidgetContent, 'summary' | 'body' | 'badge' | 'asOf'>;
+type PortfolioContent = Omit<WidgetContent, 'title' | 'link'>;
 
 /** Adds the title, link, as-of time and empty states that the portfolio widgets share. */
 export function definePortfolioLayout(

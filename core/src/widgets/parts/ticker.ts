@@ -45,14 +45,12 @@ export function getQuoteTicker({ data, time }: QuoteContext, symbol: string): Ti
 }
 
 export function getIndexTickers(context: QuoteContext, id: IndexSetId, maxCount: number): Ticker[] {
-  return INDEX_SETS[id].members
-    .slice(0, maxCount)
-    .map(({ symbol, name }) => ({
-      ...getQuoteTicker(context, symbol),
-      title: name,
-      name: undefined,
-      link: undefined,
-    }));
+  return INDEX_SETS[id].members.slice(0, maxCount).map(({ symbol, name }) => ({
+    ...getQuoteTicker(context, symbol),
+    title: name,
+    name: undefined,
+    link: undefined,
+  }));
 }
 
 /** The newest time, so that one closed exchange does not make a whole list look frozen. */

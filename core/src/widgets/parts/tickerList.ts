@@ -1,9 +1,16 @@
 import type { WidgetDimensions } from '../catalog';
-import { createBox, createColumn, createRow, measureMaxWidth, type Child } from '../layout/nodes';
+import {
+  createBox,
+  createColumn,
+  createRow,
+  measureMaxWidth,
+  measureWidth,
+  type Child,
+} from '../layout/nodes';
 import { createText } from '../layout/text';
 import type { StyleTokens } from '../styles/tokens';
 import type { StackNode } from '../tree';
-import { createChangeBadge, createValueText } from './change';
+import { createChangeBadge, createValueText, type FigureOptions } from './change';
 import { createChart } from './chart';
 import { createRule, insertBetween, RULE_THICKNESS } from './rules';
 import { getTickerLinkProps, type Ticker } from './ticker';
@@ -15,11 +22,13 @@ const MIN_COMPACT_ROW_HEIGHT = 29;
 const MIN_NAMED_ROW_HEIGHT = 33;
 
 /** A taller row puts its chart under its figures, at the full width. */
-const MIN_TALL_ROW_HEIGHT = 68;
-const TALL_ROW_FIGURES_HEIGHT = 40;
+const MIN_TALL_ROW_HEIGHT = 66;
+const MAX_TALL_FIGURES_HEIGHT = 46;
 const TALL_ROW_BOTTOM_MARGIN = 6;
 
-const MIN_SPARKLINE_WIDTH = 26;
+const MIN_TITLE_WIDTH = 66;
+const MIN_NAME_WIDTH = 88;
+const MIN_SPARKLINE_WIDTH = 28;
 const PREFERRED_ROW_COUNT = 8;
 
 interface RowGeometry extends WidgetDimensions {
@@ -47,18 +56,20 @@ export function createTickerList(
   const rowHeight = Math.floor((area.height + RULE_THICKNESS) / rowCount - RULE_THICKNESS);
   const hasCharts = tickers.some(({ sparkline }) => sparkline?.points.length);
   const isTall = hasCharts && rowHeight >= MIN_TALL_ROW_HEIGHT;
+  const figuresHeight = Math.min(MAX_TALL_FIGURES_HEIGHT, Math.floor(rowHeight * 0.56));
   const geometry = {
     width: area.width,
-    height: isTall ? TALL_ROW_FIGURES_HEIGHT : rowHeight,
+    height: isTall ? figuresHeight : rowHeight,
     hasSparkline: hasCharts && !isTall,
   };
   const prepareCells = area.width < MIN_TABLE_WIDTH ? prepareCompactCells : prepareTableCells;
-  const createCells = prepareCells(style, tickers, geometry);
+  const cellStyle = isTall ? { ...style, hasColumnRules: false } : style;
+  const createCells = prepareCells(cellStyle, tickers, geometry);
 
   const rows = tickers.map((ticker) => {
     const props = { grow: true, ...getTickerLinkProps(ticker) };
     if (!isTall) return { ...createCells(ticker), ...props };
-    const height = rowHeight - TALL_ROW_FIGURES_HEIGHT - TALL_ROW_BOTTOM_MARGIN;
+    const height = rowHeight - figuresHeight - TALL_ROW_BOTTOM_MARGIN;
     const chart = createChart(style, ticker, { width: area.width, height });
     const margin = createBox({ height: TALL_ROW_BOTTOM_MARGIN });
     return createColumn([{ ...createCells(ticker), grow: true }, chart, margin], props);
@@ -76,17 +87,26 @@ function prepareTableCells(
   const hasNames = height >= MIN_NAMED_ROW_HEIGHT && tickers.some(({ name }) => name);
   const size = height >= 36 ? 14 : 13;
   const columnGap = style.hasColumnRules ? 14 : 10;
-  const valueWidth = measureMaxWidth(
-    tickers.map((ticker) => createValueText(style, ticker, { size })),
-  );
-  const changeWidth = measureChangeWidth(style, tickers, size - 1);
+  const figuresWidth =
+    measureValueWidth(style, tickers, { size }) + measureChangeWidth(style, tickers, size - 1);
+  const figureScale = Math.min(1, (width - MIN_TITLE_WIDTH - 2 * columnGap) / figuresWidth);
+  const valueOptions = { size: size * figureScale, align: 'end' } as const;
+  const changeSize = (size - 1) * figureScale;
+  const valueWidth = measureValueWidth(style, tickers, valueOptions);
+  const changeWidth = measureChangeWidth(style, tickers, changeSize);
   const freeWidth = width - valueWidth - changeWidth - 2 * columnGap;
 
-  const minTitleWidth = Math.max(measureTitleWidth(style, tickers, size), hasNames ? 96 : 56);
-  const sparklineWidth = Math.min(hasNames ? 64 : 96, freeWidth - minTitleWidth - columnGap);
+  const minTitleWidth = Math.max(
+    measureTitleWidth(style, tickers, size),
+    hasNames ? MIN_NAME_WIDTH : MIN_TITLE_WIDTH,
+  );
+  const sparklineWidth = Math.min(
+    width * (hasNames ? 0.22 : 0.28),
+    freeWidth - minTitleWidth - columnGap,
+  );
   const showsSparkline = hasSparkline && sparklineWidth >= MIN_SPARKLINE_WIDTH;
   const maxWidth = freeWidth - (showsSparkline ? sparklineWidth + columnGap : 0);
-  const sparklineArea = { width: sparklineWidth, height: Math.min(26, height * 0.68) };
+  const sparklineArea = { width: sparklineWidth, height: Math.min(26, height * 0.62) };
 
   return (ticker) => {
     const title = createText(style, ticker.title, { role: 'symbol', size, maxWidth });
@@ -97,8 +117,8 @@ function prepareTableCells(
     const cells: Child[] = [
       createColumn([title, name], { grow: true }),
       showsSparkline && createChart(style, ticker, sparklineArea),
-      createValueText(style, ticker, { size, width: valueWidth, align: 'end' }),
-      { ...createChangeBadge(style, ticker, size - 1), width: changeWidth },
+      createValueText(style, ticker, { ...valueOptions, width: valueWidth }),
+      { ...createChangeBadge(style, ticker, changeSize), width: changeWidth },
     ];
     if (!style.hasColumnRules) return createRow(cells, { gap: columnGap });
     const rule = { ...createRule(style, 'width'), height };
@@ -113,23 +133,28 @@ function prepareCompactCells(
   { width, height, hasSparkline }: RowGeometry,
 ): (ticker: Ticker) => StackNode {
   const size = height >= 32 ? 12.5 : 11.5;
-  const gap = 5;
+  const gap = 6;
+  const valueOptions = { role: 'body', size: size - 1 } as const;
   const changeWidth = measureChangeWidth(style, tickers, size - 1);
   const freeWidth = width - changeWidth - gap;
   const textWidth = Math.max(
     measureTitleWidth(style, tickers, size),
-    measureMaxWidth(tickers.map((ticker) => createValueText(style, ticker, { size: size - 1 }))),
+    measureValueWidth(style, tickers, valueOptions),
   );
   const sparklineArea = { width: Math.min(64, freeWidth - textWidth - gap), height: height * 0.5 };
   const showsSparkline = hasSparkline && sparklineArea.width >= MIN_SPARKLINE_WIDTH;
 
   return (ticker) => {
-    const title = createText(style, ticker.title, { role: 'symbol', size, maxWidth: freeWidth });
-    const value = createValueText(style, ticker, { size: size - 1, maxWidth: freeWidth });
+    const badge = createChangeBadge(style, ticker, size - 1);
+    // The badges share one width unless that would shrink a symbol or a price.
+    const badgeWidth = textWidth <= freeWidth ? changeWidth : measureWidth(badge);
+    const maxWidth = width - badgeWidth - gap;
+    const title = createText(style, ticker.title, { role: 'symbol', size, maxWidth });
+    const value = createValueText(style, ticker, { ...valueOptions, maxWidth });
     const cells = [
       createColumn([title, value], { grow: true }),
       showsSparkline && createChart(style, ticker, sparklineArea),
-      { ...createChangeBadge(style, ticker, size - 1), width: changeWidth },
+      { ...badge, width: badgeWidth },
     ];
     return createRow(cells, { gap });
   };
@@ -139,6 +164,14 @@ function measureTitleWidth(style: StyleTokens, tickers: readonly Ticker[], size:
   return measureMaxWidth(
     tickers.map(({ title }) => createText(style, title, { role: 'symbol', size })),
   );
+}
+
+function measureValueWidth(
+  style: StyleTokens,
+  tickers: readonly Ticker[],
+  options: FigureOptions,
+): number {
+  return measureMaxWidth(tickers.map((ticker) => createValueText(style, ticker, options)));
 }
 
 function measureChangeWidth(style: StyleTokens, tickers: readonly Ticker[], size: number): number {

@@ -10,6 +10,8 @@ export interface Typeface {
   /** Multiplies a layout's nominal size, so that every font looks equally large. */
   readonly scale: number;
   readonly isUpperCase?: boolean;
+  /** In ems. Centers a font whose capitals sit high in their line. */
+  readonly baselineShift?: number;
 }
 
 /** Everything that tells one style from another, apart from its palettes. */
@@ -36,10 +38,10 @@ const MONO: Typeface = { font: 'JetBrainsMono-Regular', scale: 0.9 };
 const MONO_CAPS: Typeface = { ...MONO, isUpperCase: true };
 const MONO_BOLD: Typeface = { font: 'JetBrainsMono-Bold', scale: 0.95 };
 const MONO_BOLD_CAPS: Typeface = { ...MONO_BOLD, isUpperCase: true };
-const SERIF: Typeface = { font: 'Newsreader-Regular', scale: 1.14 };
-const SERIF_BOLD: Typeface = { font: 'Newsreader-SemiBold', scale: 1.08 };
-const SERIF_ITALIC: Typeface = { font: 'Newsreader-MediumItalic', scale: 1.14 };
-const DOT_MATRIX: Typeface = { font: 'Doto-Black', scale: 1.14 };
+const SERIF: Typeface = { font: 'Newsreader-Regular', scale: 1.14, baselineShift: 0.1 };
+const SERIF_BOLD: Typeface = { ...SERIF, font: 'Newsreader-SemiBold', scale: 1.08 };
+const SERIF_ITALIC: Typeface = { ...SERIF, font: 'Newsreader-MediumItalic' };
+const DOT_MATRIX: Typeface = { font: 'Doto-Black', scale: 1.14, isUpperCase: true };
 
 export const STYLE_TOKENS: Record<WidgetStyle, StyleTokens> = {
   ios: {
@@ -68,7 +70,7 @@ export const STYLE_TOKENS: Record<WidgetStyle, StyleTokens> = {
     typefaces: {
       title: { ...MONO_BOLD_CAPS, scale: 0.8 },
       symbol: MONO_BOLD_CAPS,
-      display: { ...MONO_BOLD, scale: 0.92 },
+      display: { ...MONO_BOLD_CAPS, scale: 0.92 },
       price: { ...MONO, scale: 0.95 },
       change: MONO_BOLD,
       headline: MONO_CAPS,
@@ -89,8 +91,8 @@ export const STYLE_TOKENS: Record<WidgetStyle, StyleTokens> = {
   paper: {
     typefaces: {
       title: { ...SERIF_BOLD, scale: 1.16 },
-      symbol: SERIF_BOLD,
-      display: SERIF,
+      symbol: { ...SERIF_BOLD, scale: 1.04 },
+      display: { ...SERIF, scale: 1.08 },
       price: SERIF,
       change: SERIF_ITALIC,
       headline: SERIF_BOLD,
@@ -111,7 +113,7 @@ export const STYLE_TOKENS: Record<WidgetStyle, StyleTokens> = {
   },
   nothing: {
     typefaces: {
-      title: { ...DOT_MATRIX, scale: 1.05, isUpperCase: true },
+      title: { ...DOT_MATRIX, scale: 1.05 },
       symbol: MONO_CAPS,
       display: DOT_MATRIX,
       price: DOT_MATRIX,

@@ -5,6 +5,7 @@ import {
   removeCitationMarkers,
   splitParagraphs,
   type Digest,
+  type PortfolioDigest,
 } from '../../digests';
 import { getEffectiveTier, hasFeature } from '../../tiers';
 import type { LayoutContext, WidgetContent } from '../layout/context';
@@ -23,130 +24,182 @@ import { createChangeText } from '../parts/change';
 import { createRuledColumns, getRuledColumnWidth } from '../parts/grid';
 import { createNoDataNotice, LOCKED_MESSAGE } from '../parts/notice';
 import { createDivider } from '../parts/rules';
-import type { StackNode } from '../tree';
+import type { StyleTokens } from '../styles/tokens';
+import type { StackNode, TextNode } from '../tree';
 
-const PARAGRAPH_GAP = 6;
+const PARAGRAPH_GAP = 7;
+const SECTION_TITLE = 'Portfolio';
 
-/** The height of two lines of the lead sentence, which take priority over the index moves. */
-const MIN_LEAD_HEIGHT = 30;
+/** The AI section. A digest that is still stored after a downgrade shows as locked. */
+interface PortfolioSection {
+  /** Null while locked. */
+  readonly digest: PortfolioDigest | null;
+  readonly link: string;
+  readonly label: string;
+}
+
+const BODY_BUILDERS = { small: createSmallBody, medium: createMediumBody, large: createLargeBody };
 
 export function layOutDigest(context: LayoutContext): WidgetContent {
-  const { data, size } = context;
-  const digest = data.marketDigest;
+  const digest = context.data.marketDigest;
   const title = 'Market Digest';
   if (!digest) {
     return { title, link: buildLink('digest', LATEST_DIGEST_ID), ...createNoDataNotice(context) };
   }
 
-  const portfolioSection = createPortfolioSection(context);
-  const margin = size === 'large' ? 7 : 3;
-  const footer = portfolioSection ? [createDivider(context.style, margin), portfolioSection] : [];
-  const createBody = size === 'large' ? createArticle : createLead;
-  const height = context.area.height - measureHeight(...footer);
+  const section = getPortfolioSection(context);
   return {
     title,
     link: buildLink('digest', digest.id),
-    summary: [getLeadSentence(digest.body), portfolioSection?.label ?? ''],
+    summary: [getLeadSentence(digest.body), section?.label ?? ''],
     asOf: { instant: digest.generatedAt },
-    body: [...createBody(context, digest, height), ...footer],
+    body: BODY_BUILDERS[context.size](context, digest, section),
   };
 }
 
-function createLead(context: LayoutContext, digest: Digest, height: number): Child[] {
-  const { style, size, area } = context;
-  const moves = size === 'medium' && createIndexMoves(context, digest);
-  const heightBesideMoves = height - measureHeight(moves) - 4;
-  const showsMoves = heightBesideMoves >= MIN_LEAD_HEIGHT;
-  const leadArea = { width: area.width, height: showsMoves ? heightBesideMoves : height };
-  const options = { role: 'body', size: size === 'small' ? 14 : 15, minSize: 11 } as const;
-  const lines = createParagraph(style, getLeadSentence(digest.body), leadArea, options);
-  return [SPACER, ...lines, SPACER, showsMoves && moves];
+function getPortfolioSection({ data, time }: LayoutContext): PortfolioSection | null {
+  const digest = data.portfolioDigest;
+  if (!digest) return null;
+  if (!hasFeature(getEffectiveTier(data.entitlement, time.now), 'portfolioDigest')) {
+    return { digest: null, link: LINKS.plans, label: `Portfolio Digest, ${LOCKED_MESSAGE}` };
+  }
+  return {
+    digest,
+    link: buildLink('digest', PORTFOLIO_DIGEST_ID),
+    label: getLeadSentence(digest.body),
+  };
 }
 
-function createArticle(context: LayoutContext, digest: Digest, height: number): Child[] {
+function createSmallBody(
+  context: LayoutContext,
+  digest: Digest,
+  section: PortfolioSection | null,
+): Child[] {
+  const { style, area } = context;
+  const footer = section ? [createDivider(style, 3), createSectionBlock(context, section, [])] : [];
+  const leadArea = { width: area.width, height: area.height - measureHeight(...footer) };
+  const options = { role: 'body', size: 15, minSize: 11 } as const;
+  return [
+    SPACER,
+    ...createParagraph(style, getLeadSentence(digest.body), leadArea, options),
+    SPACER,
+    ...footer,
+  ];
+}
+
+function createMediumBody(
+  context: LayoutContext,
+  digest: Digest,
+  section: PortfolioSection | null,
+): Child[] {
+  const { style, area } = context;
+  const moves = createMoves(context, digest, section);
+  const headline = createParagraph(style, digest.title, area, {
+    role: 'headline',
+    size: 16,
+    minSize: 13,
+    maxLineCount: 1,
+  });
+  const leadArea = {
+    width: area.width,
+    height: area.height - measureHeight(...headline, moves) - 4,
+  };
+  const options = { role: 'body', size: 12.5, minSize: 11, color: 'muted' } as const;
+  const lead = createParagraph(style, getLeadSentence(digest.body), leadArea, options);
+  return [SPACER, ...headline, ...lead, SPACER, SPACER, moves, createBox({ height: 2 })];
+}
+
+function createLargeBody(
+  context: LayoutContext,
+  digest: Digest,
+  section: PortfolioSection | null,
+): Child[] {
   const { style, area } = context;
   const gap = createBox({ height: PARAGRAPH_GAP });
+  const bodyOptions = { role: 'body', size: 12.5 } as const;
   const sources = [...new Set(digest.citations.map(({ source }) => source))].join(', ');
-  const sourcesLine =
+  const sectionLines = section?.digest
+    ? createParagraph(style, section.label, area, { ...bodyOptions, minSize: 11, maxLineCount: 2 })
+    : [];
+  const footer = [
+    gap,
     sources !== '' &&
-    createText(style, `Sources: ${sources}`, { role: 'caption', size: 10, maxWidth: area.width });
-  const children: Child[] = [
-    gap,
-    ...createParagraph(style, digest.title, area, { role: 'headline', size: 17, maxLineCount: 2 }),
-    gap,
-    createIndexMoves(context, digest),
-    createBox({ height: 3 }),
+      createText(style, `Sources: ${sources}`, { role: 'caption', size: 10, maxWidth: area.width }),
+    section && createDivider(style, PARAGRAPH_GAP),
+    section && createSectionBlock(context, section, sectionLines),
   ];
+  const headline = createParagraph(style, digest.title, area, {
+    role: 'headline',
+    size: 18,
+    maxLineCount: 2,
+  });
+  const blocks = [createColumn(headline), createMoves(context, digest, null)];
 
-  for (const paragraph of splitParagraphs(removeCitationMarkers(digest.body))) {
-    const freeHeight = height - measureHeight(...children, gap, gap, sourcesLine);
-    if (freeHeight < MIN_LEAD_HEIGHT + 2) break;
-    const paragraphArea = { width: area.width, height: freeHeight };
-    children.push(
-      gap,
-      ...createParagraph(style, paragraph, paragraphArea, { role: 'body', size: 12.5 }),
-    );
+  // Only the first paragraph may be cut short. The others appear whole or not at all.
+  for (const [index, paragraph] of splitParagraphs(removeCitationMarkers(digest.body)).entries()) {
+    const freeHeight =
+      area.height - measureHeight(...blocks, ...footer) - blocks.length * PARAGRAPH_GAP;
+    const height = index === 0 ? freeHeight : area.height;
+    const lines = createParagraph(style, paragraph, { ...area, height }, bodyOptions);
+    if (measureHeight(...lines) > freeHeight) break;
+    blocks.push(createColumn(lines));
   }
-  return [...children, SPACER, sourcesLine];
+  const freeHeight = area.height - measureHeight(...blocks, ...footer);
+  const spacing = Math.min(2 * PARAGRAPH_GAP, freeHeight / blocks.length);
+  return [createColumn(blocks, { gap: spacing, padding: [spacing / 2, 0] }), SPACER, ...footer];
 }
 
-function createIndexMoves({ style, area }: LayoutContext, digest: Digest): Child {
-  const moves = digest.indexMoves.slice(0, 3);
-  if (moves.length === 0) return null;
-  const maxWidth = getRuledColumnWidth(area.width, moves.length);
-  const columns = moves.map(({ name, changePct }) =>
-    createColumn([
-      createText(style, name, { role: 'caption', size: 10.5, maxWidth }),
-      createChangeText(style, { changePct, isStale: false }, { size: 15, maxWidth }),
-    ]),
-  );
-  const row = createRuledColumns(style, columns);
+/** Three changes side by side. With a `section`, the portfolio's is the third. */
+function createMoves(
+  { style, area }: LayoutContext,
+  digest: Digest,
+  section: PortfolioSection | null,
+): StackNode {
+  const maxWidth = getRuledColumnWidth(area.width, 3);
+  const figureOptions = { size: 15, maxWidth };
+  const createName = (name: string): TextNode =>
+    createText(style, name, { role: 'caption', size: 10.5, maxWidth });
+  const indexColumns = digest.indexMoves
+    .slice(0, section ? 2 : 3)
+    .map(({ name, changePct }) =>
+      createColumn([
+        createName(name),
+        createChangeText(style, { changePct, isStale: false }, figureOptions),
+      ]),
+    );
+  const sectionColumn =
+    section &&
+    createColumn([createName(SECTION_TITLE), createSectionFigure(style, section, figureOptions)], {
+      link: section.link,
+      label: section.label,
+    });
+  const row = createRuledColumns(style, [...indexColumns, sectionColumn]);
   return createColumn([row], { height: measureHeight(row) });
 }
 
-/** The AI section. A digest that is still stored after a downgrade shows as locked. */
-function createPortfolioSection({
-  data,
-  time,
-  style,
-  size,
-  area,
-}: LayoutContext): StackNode | null {
-  const digest = data.portfolioDigest;
-  if (!digest) return null;
-
-  const isLocked = !hasFeature(getEffectiveTier(data.entitlement, time.now), 'portfolioDigest');
-  const trailing = isLocked
-    ? createWholeText(style, LOCKED_MESSAGE, {
-        role: 'caption',
-        size: 11,
-        color: 'accent',
-        maxWidth: area.width,
-      })
-    : createChangeText(style, { changePct: digest.dayReturnPct, isStale: false }, { size: 12 });
-  const title =
-    !(isLocked && size === 'small') &&
-    createText(style, size === 'small' ? 'Portfolio' : 'Your portfolio', {
-      role: 'symbol',
-      size: 11.5,
-      maxWidth: area.width - measureWidth(trailing) - 6,
-    });
-  const heading = createRow([title, title && SPACER, trailing]);
-  if (isLocked)
-    return { ...heading, link: LINKS.plans, label: `Your portfolio, ${LOCKED_MESSAGE}` };
-
-  const lead = getLeadSentence(digest.body);
-  const lines =
-    size === 'large'
-      ? createParagraph(style, lead, area, {
-          role: 'body',
-          size: 12.5,
-          minSize: 11,
-          maxLineCount: 2,
-        })
-      : [];
-  return createColumn([heading, ...lines], {
-    link: buildLink('digest', PORTFOLIO_DIGEST_ID),
-    label: lead,
+function createSectionBlock(
+  { style, area }: LayoutContext,
+  section: PortfolioSection,
+  lines: readonly Child[],
+): StackNode {
+  const figure = createSectionFigure(style, section, { size: 12, maxWidth: area.width * 0.6 });
+  const maxWidth = area.width - measureWidth(figure) - 4;
+  const title = createText(style, SECTION_TITLE, {
+    role: 'symbol',
+    size: 12,
+    color: 'accent',
+    maxWidth,
   });
+  const heading = createRow([title, SPACER, figure]);
+  return createColumn([heading, ...lines], { link: section.link, label: section.label });
+}
+
+function createSectionFigure(
+  style: StyleTokens,
+  { digest }: PortfolioSection,
+  options: { size: number; maxWidth: number },
+): TextNode {
+  return digest
+    ? createChangeText(style, { changePct: digest.dayReturnPct, isStale: false }, options)
+    : createWholeText(style, LOCKED_MESSAGE, { ...options, role: 'caption', color: 'accent' });
 }

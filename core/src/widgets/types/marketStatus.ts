@@ -30,6 +30,8 @@ import type { StackNode, TextNode, WidgetColor } from '../tree';
 
 const SEGMENT_GAP = 4;
 const STATE_DOT_DIAMETER = 9;
+const STATE_GAP = 7;
+const MIN_INDEX_LIST_HEIGHT = 44;
 
 /** Widths are fixed shares of the bar, so that the labels fit on early-close days too. */
 const SEGMENTS = [
@@ -51,26 +53,18 @@ export function layOutMarketStatus(context: LayoutContext): WidgetContent {
   const bar = session ? createBar(context, session, market) : null;
   const summary = [MARKET_STATES[market.state].name, market.nextChangeText];
   const asOf = { instant: status.fetchedAt };
-  if (size !== 'large') {
-    const hasRoom = measureHeight(state, bar) <= area.height;
-    return {
-      ...heading,
-      summary,
-      asOf,
-      body: [SPACER, state, SPACER, SPACER, hasRoom && bar, SPACER],
-    };
+  const margin = createBox({ height: size === 'large' ? 10 : 7 });
+  const top = [createBox({ height: 2 }), state, margin, bar, margin, createRule(style)];
+  const bottom = size === 'large' ? createHolidayRow(context, status.nextHoliday) : [];
+  const listArea = { width: area.width, height: area.height - measureHeight(...top, ...bottom) };
+  if (listArea.height < MIN_INDEX_LIST_HEIGHT) {
+    const hasRoomForBar = measureHeight(state, margin, bar) <= area.height;
+    const body = hasRoomForBar
+      ? [SPACER, state, SPACER, SPACER, bar, SPACER]
+      : [SPACER, state, SPACER];
+    return { ...heading, summary, asOf, body };
   }
 
-  const top = [
-    createBox({ height: 4 }),
-    state,
-    createBox({ height: 10 }),
-    bar,
-    createBox({ height: 10 }),
-    createRule(style),
-  ];
-  const bottom = createHolidayRow(context, status.nextHoliday);
-  const listArea = { width: area.width, height: area.height - measureHeight(...top, ...bottom) };
   const tickers = getIndexTickers(context, DEFAULT_INDEX_SET_ID, getRowCapacity(listArea));
   return {
     ...heading,
@@ -90,15 +84,18 @@ function createState({ style, size, area }: LayoutContext, market: MarketSummary
     maxWidth: isSmall ? area.width : area.width / 2,
   });
   const dot = style.header !== 'dot' && createDot(STATE_DOT_DIAMETER, color);
-  const maxWidth = area.width - measureWidth(dot) - (isSmall ? 7 : measureWidth(nextChange) + 21);
+  const maxWidth =
+    area.width -
+    measureWidth(dot) -
+    (isSmall ? STATE_GAP : measureWidth(nextChange) + 3 * STATE_GAP);
   const stateName = createWholeText(style, name, {
     role: 'display',
     size: isSmall ? 27 : 32,
     maxWidth,
   });
   return isSmall
-    ? createColumn([createRow([stateName, dot], { gap: 7 }), nextChange])
-    : createRow([stateName, dot, SPACER, nextChange], { gap: 7 });
+    ? createColumn([createRow([stateName, dot], { gap: STATE_GAP }), nextChange])
+    : createRow([stateName, dot, SPACER, nextChange], { gap: STATE_GAP });
 }
 
 function createSessionBar(

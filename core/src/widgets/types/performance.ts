@@ -1,7 +1,6 @@
-import { getDirection } from '../../decimal';
 import { formatMonthDay } from '../../format/dates';
 import { NO_VALUE } from '../../format/numbers';
-import type { AllocationEntry, Portfolio } from '../../portfolio';
+import type { Portfolio } from '../../portfolio';
 import { WIDGET_CATALOG, type WidgetDimensions } from '../catalog';
 import type { LayoutContext } from '../layout/context';
 import {
@@ -15,8 +14,9 @@ import {
 } from '../layout/nodes';
 import { createNumber, createText, createWholeText } from '../layout/text';
 import { createChangeText } from '../parts/change';
-import { createGrowingChart } from '../parts/chart';
-import { createCardGrid, createRuledColumns, getRuledColumnWidth } from '../parts/grid';
+import { createGrowingChart, MIN_CHART_HEIGHT } from '../parts/chart';
+import { createContributors } from '../parts/contributors';
+import { createCardGrid } from '../parts/grid';
 import {
   buildReturnSparkline,
   definePortfolioLayout,
@@ -26,7 +26,6 @@ import {
 } from '../parts/portfolio';
 import { createRule, insertBetween } from '../parts/rules';
 import { describeTicker, type Ticker } from '../parts/ticker';
-import { createTickerList, getRowCapacity } from '../parts/tickerList';
 import type { StyleTokens } from '../styles/tokens';
 import type { StackNode } from '../tree';
 
@@ -36,13 +35,8 @@ const RANGES = [
   { range: '1Y', title: 'Year' },
 ] as const;
 
-const CONTRIBUTOR_GROUPS = [
-  { title: 'Helped most', direction: 'up' },
-  { title: 'Hurt most', direction: 'down' },
-];
-
-const DAY_ROW_HEIGHT = 34;
-const LARGE_CARDS_SHARE = 0.32;
+const PERIOD_BLOCK_HEIGHT = 52;
+const MIN_CARD_HEIGHT_FOR_GAIN = 70;
 
 export const layOutPerformance = definePortfolioLayout(
   WIDGET_CATALOG.performance.title,
@@ -57,31 +51,25 @@ export const layOutPerformance = definePortfolioLayout(
     const periods = getPeriods(context, portfolio);
 
     if (size === 'small') {
-      const shown = [day, ...periods].slice(0, Math.max(2, Math.floor(area.height / 52)));
+      const shown = [day, ...periods].slice(
+        0,
+        Math.max(2, Math.floor(area.height / PERIOD_BLOCK_HEIGHT)),
+      );
       const blocks = shown.map((period) =>
         createPeriodBlock(style, period, { ...area, height: area.height / shown.length }),
       );
       return { summary: shown.map(describeTicker), body: insertBetween(blocks, createRule(style)) };
     }
 
-    const height = Math.floor(
-      size === 'large' ? area.height * LARGE_CARDS_SHARE : area.height - DAY_ROW_HEIGHT,
-    );
+    const dayRow = createDayRow(context, day);
+    const contributors = size === 'large' && createContributors(context, portfolio);
     const cards = createCardGrid(style, {
       items: periods,
       columnCount: periods.length,
-      area: { width: area.width, height },
+      area: { width: area.width, height: area.height - measureHeight(dayRow, contributors) },
       createCard: (period, cardArea) => createPeriodCard(style, period, cardArea),
     });
-    const summary = [day, ...periods].map(describeTicker);
-    const dayRow = createDayRow(context, day);
-    if (size === 'medium') return { summary, body: [dayRow, cards] };
-
-    const top = [dayRow, createColumn([cards], { height }), createBox({ height: 12 })];
-    return {
-      summary,
-      body: [...top, createContributors(context, portfolio, area.height - measureHeight(...top))],
-    };
+    return { summary: [day, ...periods].map(describeTicker), body: [dayRow, cards, contributors] };
   },
 );
 
@@ -131,15 +119,17 @@ function createPeriodBlock(
   return createColumn([SPACER, createRow([title, SPACER, gain]), change, SPACER], { grow: true });
 }
 
-function createDayRow({ style, area }: LayoutContext, day: Ticker): StackNode {
+function createDayRow({ style, size, area }: LayoutContext, day: Ticker): StackNode {
+  const isLarge = size === 'large';
   const change = createChangeText(style, day, {
     role: 'display',
-    size: 25,
+    size: isLarge ? 34 : 24,
     maxWidth: area.width / 2,
   });
   const title = createText(style, day.title, { role: 'symbol', size: 13 });
   const gain = createGainText(style, day, 13, area.width - measureWidth(change, title) - 18);
-  return createRow([change, SPACER, gain, title], { height: DAY_ROW_HEIGHT, gap: 6 });
+  const row = createRow([change, SPACER, gain, title], { gap: 6 });
+  return createColumn([row, createBox({ height: isLarge ? 8 : 4 })]);
 }
 
 function createPeriodCard(style: StyleTokens, period: Ticker, area: WidgetDimensions): StackNode {
@@ -151,44 +141,10 @@ function createPeriodCard(style: StyleTokens, period: Ticker, area: WidgetDimens
       maxWidth: area.width,
     }),
     createChangeText(style, period, { size, maxWidth: area.width }),
-    area.height >= 66 && createGainText(style, period, 10.5, area.width),
+    area.height >= MIN_CARD_HEIGHT_FOR_GAIN && createGainText(style, period, 10.5, area.width),
   ];
-  const height = area.height - measureHeight(...figures);
-  return createColumn([...figures, createGrowingChart(style, period, { ...area, height })]);
-}
-
-/** The holdings that added the most to the day's gain, beside those that took the most from it. */
-function createContributors(
-  context: LayoutContext,
-  portfolio: Portfolio,
-  height: number,
-): StackNode {
-  const { style, area } = context;
-  const bySize = [...portfolio.allocation].sort(
-    (a, b) => Math.abs(Number(b.dayGain)) - Math.abs(Number(a.dayGain)),
-  );
-  const toTicker = (entry: AllocationEntry): Ticker => ({
-    title: entry.symbol,
-    value: formatAmount(context, entry.dayGain, { isSigned: true }),
-    changePct: entry.dayGainPct,
-    isStale: isPortfolioStale(context, portfolio),
-  });
-  const listArea = { width: getRuledColumnWidth(area.width, 2), height: height - 16 };
-  const groups = CONTRIBUTOR_GROUPS.map(({ title, direction }) => ({
-    title,
-    tickers: bySize
-      .filter(({ dayGain }) => getDirection(dayGain) === direction)
-      .slice(0, getRowCapacity(listArea))
-      .map(toTicker),
-  }));
-
-  const columns = groups.map(({ title, tickers }) =>
-    createColumn([
-      { ...createText(style, title, { role: 'caption', size: 10.5 }), height: 16 },
-      tickers.length > 0
-        ? createTickerList(style, tickers, listArea, getRowCapacity(listArea))
-        : createText(style, 'None', { role: 'body', size: 12.5, color: 'muted' }),
-    ]),
-  );
-  return createRuledColumns(style, columns);
+  const margin = createBox({ height: 2 });
+  const height = area.height - measureHeight(...figures, margin);
+  if (height < MIN_CHART_HEIGHT) return createColumn([SPACER, ...figures, SPACER]);
+  return createColumn([...figures, margin, createGrowingChart(style, period, { ...area, height })]);
 }

@@ -18,10 +18,10 @@ import { describeTicker, type Ticker } from '../parts/ticker';
 import { createTickerList } from '../parts/tickerList';
 
 const CHART_RANGE = '1M';
-const HOLDING_ROW_HEIGHT = 34;
+const HOLDING_ROW_HEIGHT = 39;
 
 /** The most of the body's height that the holdings may take. */
-const HOLDINGS_SHARE = 0.46;
+const HOLDINGS_SHARE = 0.5;
 
 export const layOutPortfolioGraph = definePortfolioLayout('Portfolio', (context, portfolio) => {
   const day = formatSessionDay(context, portfolio);
@@ -45,6 +45,7 @@ export const layOutPortfolioGraph = definePortfolioLayout('Portfolio', (context,
   const isIncomplete = portfolio.unpricedCount > 0 || portfolio.unconverted.length > 0;
   return {
     badge: isIncomplete ? 'Partial' : undefined,
+    footnote: portfolio.performance?.[CHART_RANGE].isPartial === false ? CHART_RANGE : undefined,
     summary: [
       describeTicker(total),
       isIncomplete ? 'The total is incomplete' : '',
@@ -57,7 +58,7 @@ export const layOutPortfolioGraph = definePortfolioLayout('Portfolio', (context,
 function createChartCaption(context: LayoutContext, portfolio: Portfolio): Child[] {
   const { style, size } = context;
   const performance = portfolio.performance?.[CHART_RANGE];
-  if (!performance || size === 'small') return [];
+  if (!performance?.returnPct || size === 'small') return [];
 
   const { isPartial, startDate, returnPct } = performance;
   const period = isPartial ? `Since ${formatMonthDay(startDate)}` : 'Past month';

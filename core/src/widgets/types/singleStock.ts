@@ -94,5 +94,5 @@ function createDayRange(context: LayoutContext, quote: Quote): Child {
     color: getChangeColor(getQuoteTicker(context, quote.symbol)),
   });
   const bounds = createRow([createBound(dayLow), SPACER, label, SPACER, createBound(dayHigh)]);
-  return createColumn([createBox({ height: 7 }), meter, bounds], { gap: 5 });
+  return createColumn([createBox({ height: 9 }), meter, bounds], { gap: 5 });
 }

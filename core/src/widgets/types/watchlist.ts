@@ -1,5 +1,5 @@
 import { splitIntoChunks } from '../../arrays';
-import { WIDGET_CATALOG } from '../catalog';
+import { WIDGET_CATALOG, type WidgetSize } from '../catalog';
 import type { WidgetData } from '../data';
 import type { LayoutContext, WidgetContent } from '../layout/context';
 import { createColumn, SPACER, type Child } from '../layout/nodes';
@@ -21,6 +21,9 @@ import { createTickerList, getRowCapacity } from '../parts/tickerList';
 import type { WidgetSortOrder } from '../setup';
 import { DEFAULT_INDEX_SET_ID, resolveWatchlist } from '../sources';
 
+/** Fewer symbols look better in one column. */
+const MIN_SPLIT_COUNTS: Record<WidgetSize, number> = { small: 3, medium: 2, large: 4 };
+
 const TILE_MARGIN = 5;
 const TILE_LINE_COUNT = 3;
 const PREFERRED_TILE_HEIGHT = 50;
@@ -41,7 +44,7 @@ export function layOutSplitWatchlist(context: LayoutContext): WidgetContent {
 
   const columnArea = { width: getRuledColumnWidth(area.width, 2), height: area.height };
   return layOutList(context, 2 * getRowCapacity(columnArea), (tickers) => {
-    if (tickers.length === 1) return [createTickerList(style, tickers, area)];
+    if (tickers.length < MIN_SPLIT_COUNTS[size]) return [createTickerList(style, tickers, area)];
     const rowCount = Math.ceil(tickers.length / 2);
     const columns = splitIntoChunks(tickers, rowCount).map((columnTickers) =>
       createTickerList(style, columnTickers, columnArea, rowCount),
@@ -104,7 +107,7 @@ function sortSymbols(
 
 /** Two columns of symbol, price and change, for a widget too narrow for two lists. */
 function createTiles({ style, area }: LayoutContext, tickers: readonly Ticker[]): Child[] {
-  if (tickers.length <= 2) return [createTickerList(style, tickers, area)];
+  if (tickers.length < MIN_SPLIT_COUNTS.small) return [createTickerList(style, tickers, area)];
 
   const tileHeight = area.height / Math.ceil(tickers.length / 2);
   const size = Math.min(12, Math.floor((tileHeight - 4) / TILE_LINE_COUNT) / 1.2);
@@ -114,7 +117,7 @@ function createTiles({ style, area }: LayoutContext, tickers: readonly Ticker[])
       [
         SPACER,
         createText(style, ticker.title, { role: 'symbol', size, maxWidth }),
-        createValueText(style, ticker, { size, maxWidth }),
+        createValueText(style, ticker, { role: 'body', size, maxWidth }),
         createChangeText(style, ticker, { size: size - 0.5, maxWidth }),
         SPACER,
       ],
