@@ -14,6 +14,7 @@ import { createExchangeCalendar, type ExchangeCalendar } from './calendar';
 import { getMaxWaitMs, type MarketDependencies } from './dependencies';
 import type { DailyClose, MarketQuote, Split } from './marketData';
 import { createQuoteCache } from './quoteCache';
+import { joinQuoteFragments } from './quotesJson';
 import { createValueCaches } from './valueCaches';
 
 /**
@@ -26,7 +27,7 @@ export interface MarketService {
   /** Takes any number of symbols. A quote is refetched after 30 seconds while it can change. */
   getQuotes(symbols: readonly string[]): Promise<Map<string, MarketQuote>>;
   /** A serialized `QuotesResponse`. Unlike `getQuotes`, it does not wait for a slow provider. */
-  getQuotesJson(symbols: readonly string[]): Promise<string>;
+  getQuotesJson(symbols: readonly string[]): Promise<Buffer>;
   /** Null for an unknown symbol. */
   getQuoteDetail(symbol: string): Promise<QuoteDetail | null>;
   /** Null for an unknown symbol. */
@@ -63,9 +64,11 @@ export function createMarketService(dependencies: MarketDependencies): MarketSer
     },
     async getQuotesJson(symbols) {
       const records = await quoteCache.getRecords(symbols, getMaxWaitMs(dependencies));
-      const fragments = records.map((record) => record?.value?.json).filter(Boolean);
+      const fragments = records
+        .map((record) => record?.value?.fragment)
+        .filter((fragment) => fragment !== undefined);
       const missing = symbols.filter((_symbol, index) => !records[index]?.value);
-      return `{"quotes":[${fragments.join()}],"missing":${JSON.stringify(missing)}}`;
+      return joinQuoteFragments(fragments, missing);
     },
     getQuoteDetail: caches.details.getValue,
     getBars: (symbol, range) => caches.bars.getValue(getBarsKey(symbol, range)),

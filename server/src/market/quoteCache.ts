@@ -13,6 +13,7 @@ import { createSharedLoader, type Loader } from './cache/sharedLoader';
 import { getExchangeDate, type ExchangeCalendar } from './calendar';
 import type { MarketDependencies } from './dependencies';
 import type { MarketQuote, ProviderQuote } from './marketData';
+import { encodeQuoteFragment } from './quotesJson';
 
 const MAX_QUOTE_COUNT = 60_000;
 const BATCH_SIZE = 100;
@@ -27,7 +28,7 @@ const CLOSING_PRINT_WINDOW_MS = 20 * MINUTE_MS;
 export interface PreparedQuote {
   readonly quote: MarketQuote;
   /** The API's `Quote`, serialized once per refresh instead of once per request. */
-  readonly json: string;
+  readonly fragment: Uint8Array;
 }
 
 export function createQuoteCache(
@@ -100,7 +101,10 @@ function prepareQuote(
     staleAt: computeStaleAt(providerQuote, calendar),
   };
   const sessionDate = getExchangeDate(Date.parse(quote.asOf), timeZone);
-  return { quote: { ...quote, timeZone, isUsListing, sessionDate }, json: JSON.stringify(quote) };
+  return {
+    quote: { ...quote, timeZone, isUsListing, sessionDate },
+    fragment: encodeQuoteFragment(quote),
+  };
 }
 
 function computeStaleAt(quote: ProviderQuote, calendar: ExchangeCalendar): Instant | null {

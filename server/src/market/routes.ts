@@ -111,7 +111,7 @@ export function registerMarketRoutes(app: App, { market, clock }: ServerContext)
   );
 }
 
-function sendSerializedJson(reply: FastifyReply, json: string): FastifyReply {
+function sendSerializedJson(reply: FastifyReply, json: Buffer): FastifyReply {
   return reply.type('application/json; charset=utf-8').send(json);
 }
 

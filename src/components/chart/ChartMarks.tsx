@@ -15,11 +15,17 @@ interface MarksProps {
   readonly geometry: ChartGeometry;
 }
 
-export function PriceLine({ bars, geometry, color }: MarksProps & { readonly color: string }) {
+interface PriceLineProps {
+  readonly values: readonly number[];
+  readonly geometry: ChartGeometry;
+  readonly color: string;
+}
+
+export function PriceLine({ values, geometry, color }: PriceLineProps) {
   const gradientId = useId();
-  const points = bars.map((bar, index): [number, number] => [
+  const points = values.map((value, index): [number, number] => [
     getBarX(geometry, index),
-    getPriceY(geometry, bar.c),
+    getPriceY(geometry, value),
   ]);
   const [endX, endY] = points.at(-1) ?? [];
   return (

@@ -71,7 +71,8 @@ export function ChartPlot({ series, geometry, width, showsCandles }: ChartPlotPr
           </>
         ) : (
           <PriceLine
-            {...marks}
+            values={series.bars.map((bar) => Number(bar.c))}
+            geometry={geometry}
             color={colors[change ? getChangeColor(change.percent) : 'accent']}
           />
         )}

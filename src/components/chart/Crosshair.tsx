@@ -1,4 +1,3 @@
-import type { Bar } from '@tickpane/core';
 import { View } from 'react-native';
 import { Gesture, GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -13,22 +12,23 @@ import type { SharedBarIndex } from './useActiveIndex';
 const LONG_PRESS_MS = 200;
 
 interface CrosshairProps {
-  readonly bars: readonly Bar[];
+  /** The value of each bar, on which the crosshair centers. */
+  readonly values: readonly number[];
   readonly geometry: ChartGeometry;
   readonly sharedIndex: SharedBarIndex;
 }
 
 /** Covers the plot. Its gestures and its lines run on the UI thread. */
-export function Crosshair({ bars, geometry, sharedIndex }: CrosshairProps) {
+export function Crosshair({ values, geometry, sharedIndex }: CrosshairProps) {
   const { tw } = useTheme();
-  const closeYs = bars.map((bar) => getPriceY(geometry, bar.c));
+  const valueYs = values.map((value) => getPriceY(geometry, value));
 
   const visibilityStyle = useAnimatedStyle(() => ({ opacity: sharedIndex.get() === null ? 0 : 1 }));
   const xStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: getBarX(geometry, sharedIndex.get() ?? 0) }],
   }));
   const yStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: closeYs[sharedIndex.get() ?? 0] ?? 0 }],
+    transform: [{ translateY: valueYs[sharedIndex.get() ?? 0] ?? 0 }],
   }));
 
   return (
@@ -55,7 +55,7 @@ export function Crosshair({ bars, geometry, sharedIndex }: CrosshairProps) {
 /** A sideways drag or a long press moves the crosshair, a tap pins it, and a vertical drag scrolls. */
 function buildGesture(geometry: ChartGeometry, sharedIndex: SharedBarIndex): ComposedGesture {
   const drags = [
-    Gesture.Pan().activeOffsetX([-6, 6]).failOffsetY([-10, 10]).withTestId('chart-drag'),
+    Gesture.Pan().activeOffsetX([-6, 6]).failOffsetY([-10, 10]),
     Gesture.Pan().activateAfterLongPress(LONG_PRESS_MS),
   ].map((pan) =>
     pan

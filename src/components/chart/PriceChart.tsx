@@ -12,7 +12,7 @@ import { AccessibleChart } from './AccessibleChart';
 import { ChartPlot } from './ChartPlot';
 import { ChartReadout } from './ChartReadout';
 import { Crosshair } from './Crosshair';
-import { computeGeometry } from './geometry';
+import { computeSeriesGeometry } from './geometry';
 import { RangeSummary } from './RangeSummary';
 
 interface PriceChartProps {
@@ -34,7 +34,7 @@ export function PriceChart({
   const { tw } = useTheme();
   // A shared value instead of state, so that a drag does not re-render this component or the plot.
   const sharedIndex = useSharedValue<number | null>(null);
-  const geometry = computeGeometry(series, width);
+  const geometry = computeSeriesGeometry(series, width);
 
   return (
     <View style={tw('gap-3')}>
@@ -53,7 +53,11 @@ export function PriceChart({
       </ChartReadout>
       <AccessibleChart series={series} listing={listing} sharedIndex={sharedIndex}>
         <ChartPlot series={series} geometry={geometry} width={width} showsCandles={showsCandles} />
-        <Crosshair bars={series.bars} geometry={geometry} sharedIndex={sharedIndex} />
+        <Crosshair
+          values={series.bars.map((bar) => Number(bar.c))}
+          geometry={geometry}
+          sharedIndex={sharedIndex}
+        />
       </AccessibleChart>
     </View>
   );

@@ -30,14 +30,20 @@ export function getBaseline(series: BarSeries): Decimal | null {
 }
 
 /** `series` must have at least one bar. */
-export function computeGeometry(series: BarSeries, width: number): ChartGeometry {
-  const prices = series.bars
-    .flatMap((bar) => [bar.l, bar.h])
-    .concat(getBaseline(series) ?? [])
-    .map(Number);
+export function computeSeriesGeometry(series: BarSeries, width: number): ChartGeometry {
+  const prices = series.bars.flatMap((bar) => [bar.l, bar.h]).concat(getBaseline(series) ?? []);
+  return computeGeometry(prices.map(Number), series.bars.length, width);
+}
+
+/** Fits the vertical scale to `prices`, and leaves room within `width` for its labels. */
+export function computeGeometry(
+  prices: readonly number[],
+  barCount: number,
+  width: number,
+): ChartGeometry {
   const low = Math.min(...prices);
   const high = Math.max(...prices);
-  const padding = low === high ? low * FLAT_SERIES_PADDING : 0;
+  const padding = low === high ? Math.abs(low) * FLAT_SERIES_PADDING || 1 : 0;
   const minPrice = low - padding;
   const maxPrice = high + padding;
 
@@ -50,7 +56,7 @@ export function computeGeometry(series: BarSeries, width: number): ChartGeometry
 
   const labelLength = Math.max(...priceTicks.map(({ label }) => label.length));
   const plotWidth = width - labelLength * PRICE_LABEL_DIGIT_WIDTH - PRICE_LABEL_MARGIN;
-  return { plotWidth, barWidth: plotWidth / series.bars.length, minPrice, maxPrice, priceTicks };
+  return { plotWidth, barWidth: plotWidth / barCount, minPrice, maxPrice, priceTicks };
 }
 
 export function getBarX(geometry: ChartGeometry, index: number): number {
