@@ -1,4 +1,4 @@
-import type { BarSeries, PricedListing } from '@tickpane/core';
+import { formatPrice, type BarSeries, type PricedListing } from '@tickpane/core';
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { View } from 'react-native';
@@ -6,6 +6,7 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { IconButton } from '@/components/ui';
 import { getText } from '@/i18n';
+import { useTimeContext } from '@/stores/currentTime';
 import { useTheme } from '@/theme';
 
 import { AccessibleChart } from './AccessibleChart';
@@ -14,6 +15,7 @@ import { ChartReadout } from './ChartReadout';
 import { Crosshair } from './Crosshair';
 import { computeSeriesGeometry } from './geometry';
 import { RangeSummary } from './RangeSummary';
+import { formatBarTime } from './timeAxis';
 
 interface PriceChartProps {
   /** Must have at least one bar. */
@@ -32,9 +34,22 @@ export function PriceChart({
   onToggleCandles,
 }: PriceChartProps) {
   const { tw } = useTheme();
+  const time = useTimeContext();
   // A shared value instead of state, so that a drag does not re-render this component or the plot.
   const sharedIndex = useSharedValue<number | null>(null);
   const geometry = computeSeriesGeometry(series, width);
+
+  function describeBar(index: number): string {
+    const bar = series.bars[index];
+    if (!bar) return '';
+    return getText('chart.spokenBar', {
+      time: formatBarTime(series, bar, time),
+      o: formatPrice(bar.o, listing),
+      h: formatPrice(bar.h, listing),
+      l: formatPrice(bar.l, listing),
+      c: formatPrice(bar.c, listing),
+    });
+  }
 
   return (
     <View style={tw('gap-3')}>
@@ -51,7 +66,12 @@ export function PriceChart({
           />
         </View>
       </ChartReadout>
-      <AccessibleChart series={series} listing={listing} sharedIndex={sharedIndex}>
+      <AccessibleChart
+        label={getText('chart.label', { symbol: listing.symbol })}
+        pointCount={series.bars.length}
+        describePoint={describeBar}
+        sharedIndex={sharedIndex}
+      >
         <ChartPlot series={series} geometry={geometry} width={width} showsCandles={showsCandles} />
         <Crosshair
           values={series.bars.map((bar) => Number(bar.c))}

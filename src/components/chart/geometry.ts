@@ -40,6 +40,7 @@ export function computeGeometry(
   prices: readonly number[],
   barCount: number,
   width: number,
+  formatTick: (price: number, decimalPlaces: number) => string = formatNumber,
 ): ChartGeometry {
   const low = Math.min(...prices);
   const high = Math.max(...prices);
@@ -51,7 +52,7 @@ export function computeGeometry(
   const decimalPlaces = step >= 1 ? 0 : Math.max(Math.ceil(-Math.log10(step)), 2);
   const priceTicks = ticks(minPrice, maxPrice, PRICE_TICK_COUNT).map((price) => ({
     price,
-    label: formatNumber(price, decimalPlaces),
+    label: formatTick(price, decimalPlaces),
   }));
 
   const labelLength = Math.max(...priceTicks.map(({ label }) => label.length));

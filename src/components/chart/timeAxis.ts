@@ -16,7 +16,7 @@ import {
 const LABEL_CHARACTER_WIDTH = 7;
 const LABEL_GAP = 16;
 
-interface TimeTick {
+export interface TimeTick {
   readonly index: number;
   readonly label: string;
 }
@@ -40,11 +40,20 @@ export function formatBarTime(series: BarSeries, bar: Bar, time: TimeContext): s
   return `${formatWeekday(getLocalIsoDate(bar.t, time))} ${formatClockTime(bar.t, time)}`;
 }
 
-/** Marks the bars that start an hour, day, month or year, as many as fit without crowding. */
+/** Marks the bars that start an hour, day, month or year. */
 export function listTimeTicks(series: BarSeries, time: TimeContext, barWidth: number): TimeTick[] {
   const labels = series.bars.map((bar) => formatPeriod(series, bar, time));
   // Ranges labeled by day start with a whole period. The others start partway through one.
   const isFirstPeriodWhole = series.range === '5D' || series.range === '1M';
+  return selectTimeTicks(labels, barWidth, isFirstPeriodWhole);
+}
+
+/** `labels` names each bar's period. Selects as many period starts as fit without crowding. */
+export function selectTimeTicks(
+  labels: readonly string[],
+  barWidth: number,
+  isFirstPeriodWhole: boolean,
+): TimeTick[] {
   const periodStarts = labels
     .map((label, index) => ({ index, label }))
     .filter(({ index, label }) => (index === 0 ? isFirstPeriodWhole : label !== labels[index - 1]));
