@@ -15,11 +15,6 @@ export function splitParagraphs(body: string): string[] {
   return body.split('\n\n');
 }
 
-/** The `[n]` numbers in `text`, in order of appearance. */
-export function listCitationNumbers(text: string): number[] {
-  return [...text.matchAll(CITATION_PATTERN)].map((match) => Number(match[1]));
-}
-
 export function removeCitationMarkers(text: string): string {
   return text.replace(CITATION_PATTERN, '');
 }

@@ -32,7 +32,7 @@ export function composeMarketDraft(facts: MarketFacts, moment: SessionMoment): D
   const paragraphs = [
     [describeIndexes(facts, trend, moment)],
     describeSectors(facts.sectors),
-    describeMovers(facts, selector),
+    ...describeMovers(facts, selector).map((passage) => [passage]),
     describeOtherMarkets(facts),
   ];
   const otherHeadlines = selector.takeMarketHeadlines(facts.marketNews, facts.benchmark.changePct);
@@ -70,7 +70,7 @@ function describeIndexes(
   const lead = `Stocks ${TREND_PHRASES[trend].lead} ${describeMoment(moment)}, with ${level}.`;
   const others = describeMoves(
     otherIndexes.map((move) => ({ ...move, name: `the ${move.name}` })),
-    2,
+    1,
   );
   return { text: others ? `${lead} ${capitalizeFirst(others)}.` : lead };
 }

@@ -93,7 +93,7 @@ function describeDay(
   const opening = `Your portfolio ${move} ${describeMoment(moment)}`;
   const benchmark = notes.find((note) => note.kind === 'benchmark');
   if (!benchmark) return `${opening}.`;
-  const standing = { up: 'ahead of', down: 'behind', flat: 'level with' }[
+  const standing = { up: 'outperforming', down: 'trailing', flat: 'matching' }[
     getDirection(benchmark.points)
   ];
   return `${opening}, ${standing} the S&P 500, which ${describeMove(benchmark.changePct, 1)}.`;

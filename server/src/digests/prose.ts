@@ -13,7 +13,7 @@ export interface NamedMove {
 export const MOVE_VERBS = [
   { minPercent: 4, up: ['jumped', 'surged'], down: ['tumbled', 'sank'] },
   { minPercent: 2, up: ['climbed', 'advanced'], down: ['dropped', 'slid'] },
-  { minPercent: 0.25, up: ['gained', 'rose', 'added'], down: ['fell', 'lost', 'declined'] },
+  { minPercent: 0.25, up: ['rose', 'gained', 'added'], down: ['fell', 'lost', 'declined'] },
   { minPercent: 0, up: ['edged up', 'inched up'], down: ['slipped', 'eased'] },
 ];
 

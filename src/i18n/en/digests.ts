@@ -27,7 +27,7 @@ export const digestsText = {
   'digest.signIn.action': 'Sign in',
 
   'digest.notes.title': 'Performance intelligence',
-  'digest.notes.footnote': 'Points are percentage points of your portfolio’s return for the day.',
+  'digest.notes.footnote': 'Pts are percentage points of the day’s return.',
   'digest.notes.pointsSuffix': ' pts',
   'digest.notes.total': 'Day’s change',
   'digest.notes.otherHoldings.one': '{count} other holding',

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import {
   DigestSchema,
   hasFeature,
@@ -14,8 +15,10 @@ import { saveMarketDigest } from '@/stores/marketDigest';
 import { usePortfolioDigestStore } from '@/stores/portfolioDigest';
 import { getTier, isSignedIn } from '@/stores/session';
 
-/** Incremented by each clear, so that a reply to an earlier request cannot restore deleted data. */
-let clearCount = 0;
+let requestCount = 0;
+
+/** Replies to requests up to this number are outdated, by a newer reply or by a clearing. */
+let outdatedRequestNumber = 0;
 
 /** Resolves to null when the server has no digest with this `id`. */
 export async function fetchMarketDigest(id: string): Promise<Digest | null> {
@@ -32,14 +35,17 @@ export async function refreshMarketDigest(): Promise<void> {
 export async function refreshPortfolioDigest(): Promise<void> {
   if (!isSignedIn() || !hasFeature(getTier(), 'portfolioDigest')) return;
 
-  const initialClearCount = clearCount;
+  const requestNumber = ++requestCount;
   const url = `/digests/${PORTFOLIO_DIGEST_ID}`;
   const digest = await requestWithSession(PortfolioDigestSchema, { url }).catch(ignoreNotFound);
-  if (clearCount === initialClearCount) usePortfolioDigestStore.setState({ digest });
+  if (requestNumber <= outdatedRequestNumber) return;
+  outdatedRequestNumber = requestNumber;
+  // An unchanged digest must not republish the widgets.
+  usePortfolioDigestStore.setState((state) => replaceEqualDeep(state, { digest }));
 }
 
 export function clearPortfolioDigest(): Promise<void> {
-  clearCount += 1;
+  outdatedRequestNumber = requestCount;
   return usePortfolioDigestStore.clear();
 }
 
