@@ -84,7 +84,7 @@ function getStockGlance(context: GlanceContext): Glance {
   const symbol = resolveSymbol(context.options.sourceRef, context.data.watchlists);
   const ticker = getQuoteTicker(context, symbol);
   return {
-    title: symbol,
+    title: ticker.title,
     link: buildLink('stock', symbol),
     summary: [describeTicker({ ...ticker, title: 'Price' })],
     asOf: ticker.asOf,

@@ -1,7 +1,7 @@
 import type { WidgetFont } from '../fonts';
 import { GLYPH_WIDTHS, MEASURED_CHARACTERS } from './fontMetrics';
 
-export const ELLIPSIS = '…';
+const ELLIPSIS = '…';
 
 /** Covers hosts that round each glyph's advance to whole pixels. */
 const SAFETY_FACTOR = 1.03;
@@ -41,7 +41,7 @@ export function wrapText(
   maxLineCount: number,
 ): string[] {
   const lines: string[] = [];
-  let remainder = text.replace(/\s+/g, ' ').trim();
+  let remainder = collapseWhitespace(text);
   while (remainder !== '' && lines.length < maxLineCount - 1) {
     const line = takeFittingWords(remainder, font, maxWidth);
     lines.push(line);
@@ -49,6 +49,10 @@ export function wrapText(
   }
   if (remainder !== '' && maxLineCount > 0) lines.push(truncateText(remainder, font, maxWidth));
   return lines;
+}
+
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
 }
 
 function takeFittingWords(text: string, font: SizedFont, maxWidth: number): string {

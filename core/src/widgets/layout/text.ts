@@ -1,7 +1,7 @@
 import type { WidgetDimensions } from '../catalog';
 import type { StyleTokens, TextRole } from '../styles/tokens';
 import type { TextNode, WidgetColor } from '../tree';
-import { ELLIPSIS, measureText, truncateText, wrapText } from './measureText';
+import { collapseWhitespace, measureText, truncateText, wrapText } from './measureText';
 
 const LINE_HEIGHT_RATIO = 1.2;
 const PARAGRAPH_LINE_HEIGHT_RATIO = 1.27;
@@ -22,7 +22,7 @@ export interface TextOptions extends Pick<TextNode, 'align' | 'grow' | 'width'> 
 }
 
 interface ParagraphOptions extends Pick<TextOptions, 'role' | 'size' | 'color' | 'align'> {
-  /** The paragraph shrinks from `size` to this size before it is truncated. */
+  /** The paragraph shrinks from `size` to this size before a word is split or dropped. */
   readonly minSize?: number;
   readonly maxLineCount?: number;
 }
@@ -63,8 +63,8 @@ export function createParagraph(
   const lineCount = Math.min(maxLineCount, Math.floor(area.height / height));
   const lines = wrapText(node.text, node, area.width, lineCount);
 
-  const isTruncated = lines[lines.length - 1]?.endsWith(ELLIPSIS) ?? true;
-  if (isTruncated && options.size > minSize) {
+  const hasAllWordsWhole = lines.join(' ') === collapseWhitespace(node.text);
+  if (!hasAllWordsWhole && options.size > minSize) {
     return createParagraph(style, text, area, { ...options, size: options.size - 1 });
   }
   return lines.map((line) => ({ ...node, text: line, height }));

@@ -18,7 +18,7 @@ const HEADER_HEIGHTS: Record<WidgetSize, number> = { small: 21, medium: 22, larg
 const TITLE_SIZES: Record<WidgetSize, number> = { small: 13.5, medium: 14, large: 16 };
 const FOOTER_HEIGHT = 15;
 const AS_OF_SIZE = 10;
-const MIN_SUBTITLE_WIDTH = 48;
+const MIN_SUBTITLE_WIDTH = 64;
 const HEADER_GAP = 6;
 const CAP_HEIGHT_EMS = 0.7;
 

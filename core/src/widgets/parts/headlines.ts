@@ -1,82 +1,122 @@
 import { formatTimestamp } from '../../format/dates';
 import type { NewsItem } from '../../market';
-import type { WidgetSize } from '../catalog';
 import type { LayoutContext, WidgetContent } from '../layout/context';
-import { createColumn, createRow, measureHeight, measureWidth, SPACER } from '../layout/nodes';
+import {
+  createColumn,
+  createRow,
+  measureHeight,
+  measureWidth,
+  SPACER,
+  type Child,
+} from '../layout/nodes';
 import { createParagraph, createText } from '../layout/text';
 import type { StackNode } from '../tree';
 import { createNoDataNotice } from './notice';
-import { createRule, insertBetween } from './rules';
+import { createRule, insertBetween, RULE_THICKNESS } from './rules';
 
-const MAX_HEADLINE_COUNT = 8;
+/** A list takes the first of these sizes at which it holds more than one headline. */
+const LIST_TEXT_SIZES = [13, 12] as const;
+const MIN_SPACING = 10;
+const MAX_SPACING = 24;
 
-/** The least space that each headline needs around it. */
-const MIN_SPACING: Record<WidgetSize, number> = { small: 4, medium: 6, large: 11 };
+const BYLINE_GAP = 5;
+const MIN_SOURCE_WIDTH = 56;
 
-interface HeadlineOptions {
-  readonly height: number;
-  readonly showsSymbol?: boolean;
-}
-
-/** As many whole headlines as fit, spread evenly over the body. */
+/** As many whole headlines as fit. A headline that is alone grows to fill the body. */
 export function createNewsContent(
   context: LayoutContext,
   news: readonly NewsItem[],
-  { showsSymbol }: Pick<HeadlineOptions, 'showsSymbol'>,
+  { showsSymbol }: { readonly showsSymbol: boolean },
 ): Pick<WidgetContent, 'summary' | 'asOf' | 'body'> {
-  const { style, size, area } = context;
-  const [newest] = [...news].sort((a, b) => Date.parse(b.publishedAt) - Date.parse(a.publishedAt));
-  if (!newest) return createNoDataNotice(context, 'No headlines yet');
+  const items = showsSymbol ? news : news.map((item) => ({ ...item, symbol: null }));
+  const [firstItem] = items;
+  if (!firstItem) return createNoDataNotice(context, 'No headlines yet');
 
-  const headlines: StackNode[] = [];
-  const height = area.height - MIN_SPACING[size];
-  for (const item of news.slice(0, MAX_HEADLINE_COUNT)) {
-    const headline = createHeadline(context, item, { height, showsSymbol });
-    if (measureHeight(...headlines, headline) + headlines.length * MIN_SPACING[size] > height)
-      break;
-    headlines.push(headline);
-  }
-  const children = insertBetween(insertBetween(headlines, createRule(style)), SPACER);
+  const headlines = createFittingHeadlines(context, items);
+  const newest = items.reduce((a, b) =>
+    Date.parse(b.publishedAt) > Date.parse(a.publishedAt) ? b : a,
+  );
   return {
-    summary: news
-      .slice(0, headlines.length)
-      .map(({ symbol, title, source }) =>
-        [showsSymbol && symbol, title, source].filter(Boolean).join(', '),
-      ),
+    summary: items
+      .slice(0, headlines?.length ?? 1)
+      .map(({ symbol, title, source }) => [symbol, title, source].filter(Boolean).join(', ')),
     asOf: { instant: newest.publishedAt },
-    body: [SPACER, ...children, SPACER],
+    body: headlines ? [spreadHeadlines(context, headlines)] : createLeadStory(context, firstItem),
   };
 }
 
-/** A line naming the holding, source and time, above the title. At most `height` tall. */
+/** The title under a line that names the item's symbol, if it has one, its source and its time. */
 export function createHeadline(
-  { style, size, area, time }: LayoutContext,
+  context: LayoutContext,
   item: NewsItem,
-  { height, showsSymbol }: HeadlineOptions,
+  size: number = LIST_TEXT_SIZES[0],
 ): StackNode {
+  const maxLineCount = context.size === 'small' ? 5 : 2;
+  const lines = createParagraph(context.style, item.title, context.area, {
+    role: 'headline',
+    size,
+    maxLineCount,
+  });
+  return createColumn([createByline(context, item), ...lines]);
+}
+
+/** Null when fewer than two fit. */
+function createFittingHeadlines(
+  context: LayoutContext,
+  items: readonly NewsItem[],
+): StackNode[] | null {
+  for (const size of LIST_TEXT_SIZES) {
+    const headlines: StackNode[] = [];
+    for (const item of items) {
+      const headline = createHeadline(context, item, size);
+      const height = measureHeight(...headlines, headline) + headlines.length * MIN_SPACING;
+      if (height > context.area.height) break;
+      headlines.push(headline);
+    }
+    if (headlines.length > 1) return headlines;
+  }
+  return null;
+}
+
+function spreadHeadlines(
+  { style, area }: LayoutContext,
+  headlines: readonly StackNode[],
+): StackNode {
+  const freeHeight = area.height - measureHeight(...headlines);
+  // The top and the bottom each take a quarter of one spacing.
+  const spacing = Math.min(MAX_SPACING, freeHeight / (headlines.length - 0.5));
+  return createColumn(insertBetween(headlines, createRule(style)), {
+    gap: (spacing - RULE_THICKNESS) / 2,
+    padding: [spacing / 4, 0],
+  });
+}
+
+function createLeadStory(context: LayoutContext, item: NewsItem): Child[] {
+  const { style, area } = context;
+  const byline = createByline(context, item);
+  const titleArea = { width: area.width, height: area.height - measureHeight(byline) };
+  const lines = createParagraph(style, item.title, titleArea, {
+    role: 'headline',
+    size: 17,
+    minSize: 11,
+  });
+  return [SPACER, byline, ...lines, SPACER];
+}
+
+function createByline({ style, size, area, time }: LayoutContext, item: NewsItem): StackNode {
   const symbol =
-    !!showsSymbol &&
     !!item.symbol &&
     createText(style, item.symbol, {
       role: 'symbol',
       size: 10,
       color: 'accent',
-      maxWidth: area.width * 0.7,
+      maxWidth: area.width,
     });
-  const credit =
+  const maxWidth = area.width - (symbol ? measureWidth(symbol) + BYLINE_GAP : 0);
+  const text =
     size === 'small' ? item.source : `${item.source} · ${formatTimestamp(item.publishedAt, time)}`;
-  const maxWidth = area.width - (symbol ? measureWidth(symbol) + 5 : 0);
-  const byline = createRow(
-    [symbol, createText(style, credit, { role: 'caption', size: 10, maxWidth })],
-    { gap: 5 },
-  );
-
-  const titleArea = { width: area.width, height: height - measureHeight(byline) };
-  const titleLines = createParagraph(style, item.title, titleArea, {
-    role: 'headline',
-    ...(size === 'small'
-      ? { size: 15, minSize: 11, maxLineCount: 6 }
-      : { size: 13, maxLineCount: 2 }),
-  });
-  return createColumn([byline, ...titleLines]);
+  const source =
+    maxWidth >= MIN_SOURCE_WIDTH &&
+    createText(style, text, { role: 'caption', size: 10, maxWidth });
+  return createRow([symbol, source], { gap: BYLINE_GAP });
 }

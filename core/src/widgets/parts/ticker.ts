@@ -1,4 +1,5 @@
 import { getDirection, type Decimal } from '../../decimal';
+import { shortenCompanyName } from '../../format/companyNames';
 import { formatPercent, formatPrice, NO_VALUE } from '../../format/numbers';
 import {
   decodeSparkline,
@@ -26,15 +27,25 @@ export interface Ticker {
   readonly link?: string;
 }
 
+/** People know an index by its name rather than by its symbol. */
+const INDEX_NAMES = new Map(
+  Object.values(INDEX_SETS)
+    .flatMap(({ members }) => members)
+    .filter(({ symbol }) => symbol.startsWith('^'))
+    .map(({ symbol, name }) => [symbol, name]),
+);
+
 type QuoteContext = Pick<LayoutContext, 'data' | 'time'>;
 
 export function getQuoteTicker({ data, time }: QuoteContext, symbol: string): Ticker {
   const quote = data.quotes[symbol];
   const link = buildLink('stock', symbol);
-  if (!quote) return { title: symbol, value: NO_VALUE, changePct: null, isStale: true, link };
+  const indexName = INDEX_NAMES.get(symbol);
+  if (!quote)
+    return { title: indexName ?? symbol, value: NO_VALUE, changePct: null, isStale: true, link };
   return {
-    title: symbol,
-    name: quote.name,
+    title: indexName ?? symbol,
+    name: indexName ? symbol : shortenCompanyName(quote.name),
     value: formatPrice(quote.last, quote),
     changePct: quote.changePct,
     isStale: isQuoteStale(quote, time.now, data.isOffline),

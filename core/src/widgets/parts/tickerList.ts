@@ -28,6 +28,7 @@ const TALL_ROW_BOTTOM_MARGIN = 6;
 
 const MIN_TITLE_WIDTH = 66;
 const MIN_NAME_WIDTH = 88;
+const MIN_CHANGE_WIDTH = 40;
 const MIN_SPARKLINE_WIDTH = 28;
 const PREFERRED_ROW_COUNT = 8;
 
@@ -93,7 +94,10 @@ function prepareTableCells(
   const valueOptions = { size: size * figureScale, align: 'end' } as const;
   const changeSize = (size - 1) * figureScale;
   const valueWidth = measureValueWidth(style, tickers, valueOptions);
-  const changeWidth = measureChangeWidth(style, tickers, changeSize);
+  const changeWidth = Math.max(
+    MIN_CHANGE_WIDTH * figureScale,
+    measureChangeWidth(style, tickers, changeSize),
+  );
   const freeWidth = width - valueWidth - changeWidth - 2 * columnGap;
 
   const minTitleWidth = Math.max(
@@ -132,7 +136,7 @@ function prepareCompactCells(
   tickers: readonly Ticker[],
   { width, height, hasSparkline }: RowGeometry,
 ): (ticker: Ticker) => StackNode {
-  const size = height >= 32 ? 12.5 : 11.5;
+  const size = height >= 32 && width >= 125 ? 12.5 : 11.5;
   const gap = 6;
   const valueOptions = { role: 'body', size: size - 1 } as const;
   const changeWidth = measureChangeWidth(style, tickers, size - 1);

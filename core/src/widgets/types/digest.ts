@@ -1,42 +1,36 @@
 import {
   getLeadSentence,
   LATEST_DIGEST_ID,
-  PORTFOLIO_DIGEST_ID,
   removeCitationMarkers,
   splitParagraphs,
   type Digest,
-  type PortfolioDigest,
 } from '../../digests';
-import { getEffectiveTier, hasFeature } from '../../tiers';
 import type { LayoutContext, WidgetContent } from '../layout/context';
 import {
   createBox,
   createColumn,
   createRow,
   measureHeight,
-  measureWidth,
   SPACER,
   type Child,
 } from '../layout/nodes';
-import { createParagraph, createText, createWholeText } from '../layout/text';
-import { buildLink, LINKS } from '../links';
+import { createParagraph, createText } from '../layout/text';
+import { buildLink } from '../links';
 import { createChangeText } from '../parts/change';
 import { createRuledColumns, getRuledColumnWidth } from '../parts/grid';
-import { createNoDataNotice, LOCKED_MESSAGE } from '../parts/notice';
+import { createNoDataNotice } from '../parts/notice';
+import {
+  createSectionBlock,
+  createSectionFigure,
+  getPortfolioSection,
+  SECTION_TITLE,
+  type PortfolioSection,
+} from '../parts/portfolioSection';
 import { createDivider } from '../parts/rules';
-import type { StyleTokens } from '../styles/tokens';
 import type { StackNode, TextNode } from '../tree';
 
 const PARAGRAPH_GAP = 7;
-const SECTION_TITLE = 'Portfolio';
-
-/** The AI section. A digest that is still stored after a downgrade shows as locked. */
-interface PortfolioSection {
-  /** Null while locked. */
-  readonly digest: PortfolioDigest | null;
-  readonly link: string;
-  readonly label: string;
-}
+const MIN_TALL_SUMMARY_HEIGHT = 116;
 
 const BODY_BUILDERS = { small: createSmallBody, medium: createMediumBody, large: createLargeBody };
 
@@ -57,19 +51,6 @@ export function layOutDigest(context: LayoutContext): WidgetContent {
   };
 }
 
-function getPortfolioSection({ data, time }: LayoutContext): PortfolioSection | null {
-  const digest = data.portfolioDigest;
-  if (!digest) return null;
-  if (!hasFeature(getEffectiveTier(data.entitlement, time.now), 'portfolioDigest')) {
-    return { digest: null, link: LINKS.plans, label: `Portfolio Digest, ${LOCKED_MESSAGE}` };
-  }
-  return {
-    digest,
-    link: buildLink('digest', PORTFOLIO_DIGEST_ID),
-    label: getLeadSentence(digest.body),
-  };
-}
-
 function createSmallBody(
   context: LayoutContext,
   digest: Digest,
@@ -77,14 +58,13 @@ function createSmallBody(
 ): Child[] {
   const { style, area } = context;
   const footer = section ? [createDivider(style, 3), createSectionBlock(context, section, [])] : [];
-  const leadArea = { width: area.width, height: area.height - measureHeight(...footer) };
+  const height = area.height - measureHeight(...footer);
   const options = { role: 'body', size: 15, minSize: 11 } as const;
-  return [
-    SPACER,
-    ...createParagraph(style, getLeadSentence(digest.body), leadArea, options),
-    SPACER,
-    ...footer,
-  ];
+  const lines =
+    height < MIN_TALL_SUMMARY_HEIGHT
+      ? createParagraph(style, getLeadSentence(digest.body), { ...area, height }, options)
+      : createSummary(context, digest, height);
+  return [SPACER, ...lines, SPACER, ...footer];
 }
 
 function createMediumBody(
@@ -92,21 +72,38 @@ function createMediumBody(
   digest: Digest,
   section: PortfolioSection | null,
 ): Child[] {
-  const { style, area } = context;
-  const moves = createMoves(context, digest, section);
-  const headline = createParagraph(style, digest.title, area, {
-    role: 'headline',
-    size: 16,
-    minSize: 13,
-    maxLineCount: 1,
-  });
-  const leadArea = {
-    width: area.width,
-    height: area.height - measureHeight(...headline, moves) - 4,
-  };
-  const options = { role: 'body', size: 12.5, minSize: 11, color: 'muted' } as const;
-  const lead = createParagraph(style, getLeadSentence(digest.body), leadArea, options);
-  return [SPACER, ...headline, ...lead, SPACER, SPACER, moves, createBox({ height: 2 })];
+  const footer = [
+    createBox({ height: 4 }),
+    createMoves(context, digest, section),
+    createBox({ height: 2 }),
+  ];
+  const summary = createSummary(context, digest, context.area.height - measureHeight(...footer));
+  return [SPACER, ...summary, SPACER, SPACER, ...footer];
+}
+
+/** The headline above the lead sentence, or above the first paragraph where there is room. */
+function createSummary(
+  { style, size, area }: LayoutContext,
+  digest: Digest,
+  height: number,
+): Child[] {
+  const isTall = height >= MIN_TALL_SUMMARY_HEIGHT;
+  const headline = createParagraph(
+    style,
+    digest.title,
+    { ...area, height: height / 2 },
+    {
+      role: 'headline',
+      size: isTall ? 19 : 16,
+      minSize: 13,
+    },
+  );
+  const [paragraph = ''] = splitParagraphs(removeCitationMarkers(digest.body));
+  const text = isTall && size !== 'small' ? paragraph : getLeadSentence(digest.body);
+  const margin = createBox({ height: isTall ? 5 : 0 });
+  const textArea = { ...area, height: height - measureHeight(...headline, margin) };
+  const options = { role: 'body', size: isTall ? 14 : 13, minSize: 11, color: 'muted' } as const;
+  return [...headline, margin, ...createParagraph(style, text, textArea, options)];
 }
 
 function createLargeBody(
@@ -175,31 +172,4 @@ function createMoves(
     });
   const row = createRuledColumns(style, [...indexColumns, sectionColumn]);
   return createColumn([row], { height: measureHeight(row) });
-}
-
-function createSectionBlock(
-  { style, area }: LayoutContext,
-  section: PortfolioSection,
-  lines: readonly Child[],
-): StackNode {
-  const figure = createSectionFigure(style, section, { size: 12, maxWidth: area.width * 0.6 });
-  const maxWidth = area.width - measureWidth(figure) - 4;
-  const title = createText(style, SECTION_TITLE, {
-    role: 'symbol',
-    size: 12,
-    color: 'accent',
-    maxWidth,
-  });
-  const heading = createRow([title, SPACER, figure]);
-  return createColumn([heading, ...lines], { link: section.link, label: section.label });
-}
-
-function createSectionFigure(
-  style: StyleTokens,
-  { digest }: PortfolioSection,
-  options: { size: number; maxWidth: number },
-): TextNode {
-  return digest
-    ? createChangeText(style, { changePct: digest.dayReturnPct, isStale: false }, options)
-    : createWholeText(style, LOCKED_MESSAGE, { ...options, role: 'caption', color: 'accent' });
 }

@@ -21,7 +21,7 @@ import type { StyleTokens } from '../styles/tokens';
 import type { StackNode } from '../tree';
 
 const MIN_FOUR_CARD_WIDTH = 380;
-const LARGE_CARD_COUNT = 6;
+const MIN_TWO_ROW_HEIGHT = 164;
 
 /** A wider card puts the change beside the name. */
 const MIN_WIDE_CARD_WIDTH = 112;
@@ -29,8 +29,8 @@ const MIN_WIDE_CARD_WIDTH = 112;
 export function layOutIndexDashboard(context: LayoutContext): WidgetContent {
   const { options, style, size, area } = context;
   const setId = resolveIndexSetId(options.sourceRef);
-  const mediumCount = area.width >= MIN_FOUR_CARD_WIDTH ? 4 : 3;
-  const count = { small: getRowCapacity(area), medium: mediumCount, large: LARGE_CARD_COUNT }[size];
+  const { columnCount, rowCount } = getGridShape(context);
+  const count = size === 'small' ? getRowCapacity(area) : columnCount * rowCount;
   const tickers = getIndexTickers(context, setId, count);
 
   const body =
@@ -38,7 +38,7 @@ export function layOutIndexDashboard(context: LayoutContext): WidgetContent {
       ? createTickerList(style, tickers, area)
       : createCardGrid(style, {
           items: tickers,
-          columnCount: size === 'large' ? 2 : count,
+          columnCount,
           area,
           createCard: (ticker, cardArea) => createIndexCard(style, ticker, cardArea),
         });
@@ -50,6 +50,12 @@ export function layOutIndexDashboard(context: LayoutContext): WidgetContent {
     asOf: getLatestAsOf(tickers),
     body: [body],
   };
+}
+
+function getGridShape({ size, area }: LayoutContext): { columnCount: number; rowCount: number } {
+  if (size === 'large') return { columnCount: 2, rowCount: 3 };
+  if (area.height >= MIN_TWO_ROW_HEIGHT) return { columnCount: 3, rowCount: 2 };
+  return { columnCount: area.width >= MIN_FOUR_CARD_WIDTH ? 4 : 3, rowCount: 1 };
 }
 
 function createIndexCard(style: StyleTokens, ticker: Ticker, area: WidgetDimensions): StackNode {

@@ -35,12 +35,9 @@ export function layOutSingleStock(context: LayoutContext): WidgetContent {
   const { ticker, base, range } = getRangeChange(context, quote);
   const change = ticker.changePct === null ? undefined : formatPriceChange(quote.last, base, quote);
   const footer = size === 'large' ? createDetails(context, quote) : [];
-  // People know an index by its name, not by its symbol.
-  const heading = symbol.startsWith('^')
-    ? { title: quote.name }
-    : { title: symbol, subtitle: quote.name };
   return {
-    ...heading,
+    title: ticker.title,
+    subtitle: ticker.name,
     badge: range,
     link,
     summary: [describeTicker({ ...ticker, title: quote.name }) + (range ? `, over ${range}` : '')],
@@ -66,12 +63,12 @@ function getRangeChange(context: LayoutContext, quote: Quote): RangeChange {
 }
 
 function createDetails(context: LayoutContext, quote: Quote): Child[] {
-  const { style, data, area } = context;
+  const { style, data } = context;
   const newsItem = data.companyNews[quote.symbol]?.[0];
   return [
     createDayRange(context, quote),
     !!newsItem && createDivider(style, 8),
-    !!newsItem && createHeadline(context, newsItem, { height: area.height }),
+    !!newsItem && createHeadline(context, { ...newsItem, symbol: null }),
   ];
 }
 
