@@ -1,3 +1,5 @@
+import { buildWatchlist } from '../test/fixtures/watchlists';
+import { createAlerts } from '../test/server/accounts/userData';
 import { expect, test } from './support/fixtures';
 import { signInAs } from './support/sessions';
 
@@ -36,6 +38,31 @@ test('a guest keeps a purchase after signing in with an emailed code', async ({ 
   await app.open('/settings');
   await expect(page.getByText('buyer@example.com')).toBeVisible();
   await expect(page.getByRole('button', { name: 'AI plan, Renews' })).toBeVisible();
+});
+
+test('signing out keeps watchlists and alerts and clears the portfolio', async ({ app, page }) => {
+  const readStorage = () => page.evaluate(() => Object.values(localStorage).join());
+  const countGuestAlerts = async () => {
+    const sql = 'SELECT FROM alerts JOIN users ON users.id = user_id WHERE email IS NULL';
+    return (await app.stack.context.database.query(sql)).rowCount;
+  };
+  const session = await signInAs(app, 'live');
+  const [brokerageAccount] = (await session.sendRequest('GET', '/portfolio')).json().accounts;
+  await createAlerts(session, 1);
+  await app.seedStore('tickpane.watchlists', {
+    watchlists: [buildWatchlist('Chipmakers', [])],
+    selectedId: null,
+  });
+  await app.open('/settings');
+  await expect.poll(readStorage).toContain(brokerageAccount.id);
+  await expect.poll(readStorage).toContain('"threshold":"100"');
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+
+  await expect.poll(readStorage).not.toContain(brokerageAccount.id);
+  await expect.poll(countGuestAlerts).toBe(1);
+  expect(await readStorage()).toContain('Chipmakers');
 });
 
 test('Delete account ends the session and returns to free mode', async ({ app, page }) => {

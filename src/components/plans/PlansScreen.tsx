@@ -8,7 +8,7 @@ import { useIsStoreBusy, useProducts, useRestorePurchases } from '@/hooks/usePla
 import { useSignIn } from '@/hooks/useSignIn';
 import { getText } from '@/i18n';
 import { getPlanName, getStoreName } from '@/lib/account/planText';
-import { openLink } from '@/lib/links';
+import { openServerPage } from '@/lib/links';
 import { getServices } from '@/services/registry';
 import { useIsSignedIn, useTier } from '@/stores/session';
 import { useTheme } from '@/theme';
@@ -83,7 +83,7 @@ function SignInPrompt() {
 
 function SubscriptionTerms() {
   const { tw } = useTheme();
-  const { apiUrl, billing } = getServices();
+  const { billing } = getServices();
   return (
     <View style={tw('gap-1')}>
       <AppText variant="caption" color="secondary" className="px-2 text-center">
@@ -96,7 +96,7 @@ function SubscriptionTerms() {
             label={getText(labelKey)}
             variant="bare"
             size="small"
-            onPress={() => void openLink(apiUrl + path)}
+            onPress={() => void openServerPage(path)}
           />
         ))}
       </View>
