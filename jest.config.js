@@ -20,6 +20,8 @@ function defineProject(platform) {
       '^@/(.*)$': '<rootDir>/src/$1',
       // The React Native build of axios needs XMLHttpRequest, which Jest does not provide.
       '^axios$': require.resolve('axios'),
+      // The entry that Metro uses. The CommonJS build captures all of react-native in its worklets.
+      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
     },
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
