@@ -2,8 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { ServerContext } from '@tickpane/server/context';
 import { JOBS } from '@tickpane/server/features';
 import { HttpError } from '@tickpane/server/http/errors';
-import { runDueJobs, SCHEDULES, startWorker } from '@tickpane/server/jobs/worker';
-import type { Runner } from 'graphile-worker';
+import { runDueJobs, SCHEDULES, startWorker, type Worker } from '@tickpane/server/jobs/worker';
 
 import type { DevClock } from './clock';
 
@@ -12,7 +11,7 @@ const MAX_POLL_COUNT = 1200;
 
 export interface JobRunner {
   /** Starts the background worker. Schedules are off while the clock is frozen. */
-  startWorker(): Promise<void>;
+  startWorker(): void;
   /** Applies a change of the clock's frozen state to a running worker. */
   restartWorker(): Promise<void>;
   stopWorker(): Promise<void>;
@@ -23,7 +22,7 @@ export interface JobRunner {
 }
 
 export function createJobRunner(context: ServerContext, clock: DevClock): JobRunner {
-  let worker: Runner | null = null;
+  let worker: Worker | null = null;
 
   async function hasRunningJob(): Promise<boolean> {
     const { rows } = await context.database.query(
@@ -34,13 +33,13 @@ export function createJobRunner(context: ServerContext, clock: DevClock): JobRun
   }
 
   const runner: JobRunner = {
-    async startWorker() {
-      worker = await startWorker(context, clock.isFrozen() ? [] : SCHEDULES);
+    startWorker() {
+      worker = startWorker(context, clock.isFrozen() ? [] : SCHEDULES);
     },
     async restartWorker() {
       if (!worker) return;
       await runner.stopWorker();
-      await runner.startWorker();
+      runner.startWorker();
     },
     async stopWorker() {
       const stoppingWorker = worker;

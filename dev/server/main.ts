@@ -18,7 +18,7 @@ async function startDevStack(isApiOnly: boolean): Promise<void> {
     environment: process.env,
   });
   const { HOST, PORT } = stack.context.settings;
-  await stack.jobs.startWorker();
+  stack.jobs.startWorker();
   await enqueueStartupJobs(stack.context);
   await stack.control.listen({ host: LOOPBACK_HOST, port: PORT + 1 });
   await stack.app.listen({ host: HOST, port: PORT });

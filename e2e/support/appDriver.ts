@@ -22,7 +22,7 @@ export async function startAppDriver(page: Page, appOrigin: string): Promise<App
   const database = await createTemporaryDatabase();
   const stack = await createDevStack({ databaseUrl: database.url, appOrigins: [appOrigin] });
   stack.clock.freezeAt(MARKET_OPEN_INSTANT);
-  await stack.jobs.startWorker();
+  stack.jobs.startWorker();
 
   const urls = {
     apiUrl: await stack.app.listen({ host: LOOPBACK_HOST, port: 0 }),

@@ -16,7 +16,7 @@ async function startServer(): Promise<void> {
   const logger = createLogger(settings.LOG_LEVEL);
   const context = await createContext(settings, createServices(settings, systemClock), logger);
   const app = await buildApp(context);
-  const worker = await startWorker(context, SCHEDULES);
+  const worker = startWorker(context, SCHEDULES);
   await enqueueStartupJobs(context);
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err }) => {
