@@ -13,3 +13,7 @@ export async function openLink(url: string): Promise<void> {
     showToast({ kind: 'error', message: getText('error.link') });
   }
 }
+
+export function openServerPage(path: string): Promise<void> {
+  return openLink(getServices().apiUrl + path);
+}

@@ -1,5 +1,1 @@
-import { TabScreen } from '@/components/shell/Screen';
-
-export default function Route() {
-  return <TabScreen title="settings" />;
-}
+export { SettingsScreen as default } from '@/components/settings/SettingsScreen';

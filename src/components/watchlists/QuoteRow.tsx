@@ -22,6 +22,7 @@ import { getListRowClasses } from './listRowClasses';
 
 /** Above this text size the numbers need the sparkline's width. */
 const MAX_SPARKLINE_FONT_SCALE = 1.2;
+const MIN_REGULAR_SCREEN_WIDTH = 360;
 
 interface QuoteRowProps {
   readonly symbol: string;
@@ -39,7 +40,8 @@ export const QuoteRow = memo(function QuoteRow({
   isLagging,
 }: QuoteRowProps) {
   const { tw } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
+  const isNarrow = width < MIN_REGULAR_SCREEN_WIDTH;
   const quote = useQuote(symbol);
   const isStale = useIsQuoteStale(quote);
   const time = useCurrentTimeStore((timeContext) =>
@@ -59,7 +61,11 @@ export const QuoteRow = memo(function QuoteRow({
       testID="quote-row"
       label={[symbol, name, ...spokenNumbers, ...notes].join(', ')}
       onPress={() => openStock(symbol)}
-      className={[getListRowClasses(isFirst, isLast), 'min-h-18 gap-2.5 px-4 py-2']}
+      className={[
+        getListRowClasses(isFirst, isLast),
+        'min-h-18 py-2',
+        isNarrow ? 'gap-2 px-3' : 'gap-2.5 px-4',
+      ]}
       pressedClassName="bg-muted"
     >
       <View style={tw('flex-1')}>
@@ -77,11 +83,11 @@ export const QuoteRow = memo(function QuoteRow({
         <SparklineChart
           sparkline={decodeSparkline(quote.sparkline)}
           color={isStale ? 'line-strong' : getChangeColor(quote.changePct)}
-          width={56}
+          width={isNarrow ? 40 : 56}
           height={32}
         />
       ) : null}
-      <View style={tw('min-w-20 items-end gap-1')}>
+      <View style={tw('items-end gap-1', isNarrow ? 'min-w-18' : 'min-w-22')}>
         <AppText
           variant="subheading"
           weight="semibold"

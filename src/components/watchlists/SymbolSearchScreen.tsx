@@ -1,30 +1,11 @@
-import {
-  isValidSymbol,
-  MAX_SEARCH_QUERY_LENGTH,
-  normalizeSymbol,
-  type SymbolMatch,
-} from '@tickpane/core';
+import type { SymbolMatch } from '@tickpane/core';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
 import { View } from 'react-native';
 
+import { SymbolSearch } from '@/components/quotes/SymbolSearch';
 import { StackScreen } from '@/components/shell/Screen';
-import {
-  AppText,
-  Button,
-  EmptyState,
-  ErrorState,
-  IconDisc,
-  RowGroup,
-  RowsSkeleton,
-  Section,
-  TextField,
-  Touchable,
-} from '@/components/ui';
-import { useSymbolSearch } from '@/hooks/useSymbolSearch';
+import { AppText, IconDisc, RowGroup, Section, Touchable } from '@/components/ui';
 import { getText } from '@/i18n';
 import { addSymbolWithToast } from '@/lib/watchlistActions';
 import { useSelectedWatchlist } from '@/stores/watchlists';
@@ -40,71 +21,20 @@ const SUGGESTIONS: readonly SymbolMatch[] = [
 ];
 
 export function SymbolSearchScreen() {
-  const listName = useSelectedWatchlist()?.name ?? getText('watchlists.defaultName');
-  const [query, setQuery] = useState('');
+  const watchlist = useSelectedWatchlist();
+  const name = watchlist?.name ?? getText('watchlists.defaultName');
   return (
-    <StackScreen
-      title={getText('search.title')}
-      subtitle={getText('search.subtitle', { name: listName })}
-    >
-      <TextField
-        label={getText('search.placeholder')}
-        isLabelHidden
-        icon={Search}
-        placeholder={getText('search.placeholder')}
-        value={query}
-        onChangeText={setQuery}
-        maxLength={MAX_SEARCH_QUERY_LENGTH}
-        autoFocus
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="search"
-      />
-      {query.trim() ? (
-        <SearchResults query={query} />
-      ) : (
+    <StackScreen title={getText('search.title')} subtitle={getText('search.subtitle', { name })}>
+      <SymbolSearch
+        renderMatches={(matches) => (
+          <MatchList title={getText('search.results')} matches={matches} />
+        )}
+        onUseTypedSymbol={(symbol) => addSymbolWithToast(symbol, watchlist)}
+      >
         <MatchList title={getText('search.suggestions')} matches={SUGGESTIONS} />
-      )}
+      </SymbolSearch>
     </StackScreen>
   );
-}
-
-function SearchResults({ query }: { readonly query: string }) {
-  const watchlist = useSelectedWatchlist();
-  const { data: matches, error, refetch } = useSymbolSearch(query);
-  const symbol = normalizeSymbol(query);
-
-  if (error) {
-    return (
-      <>
-        <ErrorState
-          isCompact
-          title={getText('search.errorTitle')}
-          error={error}
-          onRetry={refetch}
-        />
-        {isValidSymbol(symbol) && (
-          <Button
-            label={getText('search.addTyped', { symbol })}
-            variant="outlined"
-            onPress={() => addSymbolWithToast(symbol, watchlist)}
-          />
-        )}
-      </>
-    );
-  }
-  if (!matches) return <RowsSkeleton rowCount={4} />;
-  if (matches.length === 0) {
-    return (
-      <EmptyState
-        isCompact
-        icon={SearchX}
-        title={getText('search.noResults.title')}
-        message={getText('search.noResults.message')}
-      />
-    );
-  }
-  return <MatchList title={getText('search.results')} matches={matches} />;
 }
 
 interface MatchListProps {

@@ -32,7 +32,8 @@ export const watchlistsText = {
   'watchlists.moveUp': 'Move {name} up',
   'watchlists.moveDown': 'Move {name} down',
   'watchlists.empty.title': 'Add your first symbol',
-  'watchlists.empty.message': 'Follow stocks, funds, indexes, currencies and coins.',
+  'watchlists.empty.message':
+    'Follow stocks, funds, indexes, currencies and coins, then put them on a widget.',
   'watchlists.listLimit': 'Your plan holds up to {limit} lists',
   'watchlists.symbolLimit': 'Your plan holds up to {limit} symbols in a list',
   'watchlists.added': 'Added {symbol} to {name}',
