@@ -77,11 +77,10 @@ export function restoreWidgetSetups(setups: readonly WidgetSetup[]): RestoreSetu
 
 /** The setup of a placed widget: its own, else the pinned one, else a new default of `type`. */
 export function attachWidget(widgetId: number, type: WidgetType): WidgetSetup {
-  const { setups, pinnedSetupId } = useWidgetSetupsStore.getState();
-  const attachedSetup = setups.find((setup) => setup.widgetId === widgetId);
+  const attachedSetup = findSetupOfWidget(widgetId);
   if (attachedSetup) return attachedSetup;
 
-  const pinnedSetup = findSetupById(pinnedSetupId);
+  const pinnedSetup = findSetupById(useWidgetSetupsStore.getState().pinnedSetupId);
   if (pinnedSetup?.type !== type) {
     return assignWidgetSetup(createSetup(createWidgetDraft(type)), widgetId);
   }
@@ -97,8 +96,14 @@ export function assignWidgetSetup(setup: WidgetSetup, widgetId: number): WidgetS
 }
 
 export function deleteSetupOfWidget(widgetId: number): void {
-  const setup = getWidgetSetups().find((candidate) => candidate.widgetId === widgetId);
+  const setup = findSetupOfWidget(widgetId);
   if (setup) deleteWidgetSetup(setup.id);
+}
+
+/** Keeps the widget's setup as an unplaced one. */
+export function detachWidget(widgetId: number): void {
+  const setup = findSetupOfWidget(widgetId);
+  if (setup) saveSetup({ ...setup, widgetId: null });
 }
 
 /**
@@ -112,6 +117,10 @@ export async function pinWidgetSetup(setup: WidgetSetup): Promise<boolean> {
 
 function findSetupById(setupId: string | null): WidgetSetup | undefined {
   return getWidgetSetups().find(({ id }) => id === setupId);
+}
+
+function findSetupOfWidget(widgetId: number): WidgetSetup | undefined {
+  return getWidgetSetups().find((setup) => setup.widgetId === widgetId);
 }
 
 function createSetup(draft: WidgetDraft, setupNumber = DEFAULT_SETUP_NUMBER): WidgetSetup {

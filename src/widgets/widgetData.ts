@@ -1,5 +1,4 @@
 import type { WidgetData } from '@tickpane/core';
-import { useSyncExternalStore } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import { useBarsStore } from '@/stores/bars';
@@ -35,10 +34,6 @@ export function getWidgetData(): WidgetData {
     snapshot = { sourceStates, data: readWidgetData() };
   }
   return snapshot.data;
-}
-
-export function useWidgetData(): WidgetData {
-  return useSyncExternalStore(subscribeToWidgetData, getWidgetData);
 }
 
 /** Returns a function that unsubscribes. */

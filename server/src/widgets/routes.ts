@@ -43,5 +43,7 @@ function createOffsetLookup(timeZone: string): TimeContext['getUtcOffsetMinutes'
   if (!zone.isValid) {
     throw new HttpError(400, 'invalid_request', `timeZone: "${timeZone}" is not an IANA time zone`);
   }
-  return (epochMs) => zone.offset(epochMs);
+  // A lookup formats a date, and every tree asks for the same few instants.
+  const offsets: Record<number, number> = {};
+  return (epochMs) => (offsets[epochMs] ??= zone.offset(epochMs));
 }

@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppProviders } from '@/components/shell/AppProviders';
 import { PlacedWidgetSheet } from '@/components/widgets/PlacedWidgetSheet';
+import { Wallpaper } from '@/components/widgets/Wallpaper';
 import { useAppFocus } from '@/hooks/useAppFocus';
 import { flushStores } from '@/lib/storage/persistedStore';
 import { attachWidget, useWidgetSetupsStore } from '@/stores/widgetSetups';
@@ -27,7 +28,7 @@ export function ConfigureRoot(props: WidgetConfigurationScreenProps) {
 }
 
 function ConfigureScreen({ widgetInfo, setResult }: WidgetConfigurationScreenProps) {
-  const { tw } = useTheme();
+  const { tw, scheme } = useTheme();
   const { widgetId } = widgetInfo;
   const providerType = getProviderType(widgetInfo);
   const setup = useWidgetSetupsStore((state) =>
@@ -60,8 +61,9 @@ function ConfigureScreen({ widgetInfo, setResult }: WidgetConfigurationScreenPro
   }
 
   return (
-    <View style={tw('flex-1 bg-canvas')}>
+    <View style={tw('flex-1')}>
       <StatusBar style="auto" />
+      <Wallpaper scheme={scheme} />
       {setup && !isFinishing && (
         <PlacedWidgetSheet
           setup={setup}

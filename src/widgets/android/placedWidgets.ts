@@ -3,6 +3,7 @@ import {
   createDefaultWidgetOptions,
   WIDGET_CATALOG,
   WIDGET_TYPES,
+  type WidgetSetup,
   type WidgetType,
 } from '@tickpane/core';
 import {
@@ -12,6 +13,7 @@ import {
 } from 'react-native-android-widget';
 
 import type { WidgetPublication } from '@/services/widgetHost/widgetHost';
+import { detachWidget } from '@/stores/widgetSetups';
 
 import { renderAndroidWidget } from './renderer';
 
@@ -22,7 +24,9 @@ export async function drawPlacedWidgets(publication: WidgetPublication): Promise
   const widgetsByType = await Promise.all(
     WIDGET_TYPES.map((type) => getWidgetInfo(WIDGET_CATALOG[type].nativeName)),
   );
-  for (const widget of widgetsByType.flat()) {
+  const widgets = widgetsByType.flat();
+  detachRemovedWidgets(publication.setups, widgets);
+  for (const widget of widgets) {
     await drawWidget(widget, publication).catch((error: unknown) =>
       console.warn(`Could not draw widget ${widget.widgetId}`, error),
     );
@@ -41,6 +45,17 @@ export function getProviderType({ widgetName }: WidgetInfo): WidgetType {
   );
   if (!type) throw new Error(`No widget type has the native name "${widgetName}"`);
   return type;
+}
+
+/** A force-stopped app is not told when one of its widgets is removed. */
+function detachRemovedWidgets(
+  setups: readonly WidgetSetup[],
+  widgets: readonly WidgetInfo[],
+): void {
+  const placedIds = new Set(widgets.map((widget) => widget.widgetId));
+  for (const { widgetId } of setups) {
+    if (widgetId !== null && !placedIds.has(widgetId)) detachWidget(widgetId);
+  }
 }
 
 async function drawWidget(widget: WidgetInfo, publication: WidgetPublication): Promise<void> {
