@@ -1,11 +1,12 @@
 import Big from 'big.js';
 
-import { computeChangePercent, sumDecimals, type Decimal } from '../decimal';
+import { sumDecimals, type Decimal } from '../decimal';
 import { formatDate } from '../format/dates';
 import { groupItems } from './grouping';
 import {
   apportionAmount,
   convertAmount,
+  divideAmount,
   roundMoney,
   sumIfComplete,
   sumKnownAmounts,
@@ -40,7 +41,9 @@ export function getPositionLabels({ symbol, name, contract }: Position): Labels 
 
 /** `gain` as a percentage of what `value` was before it. */
 export function computeGainPercent(value: Decimal | null, gain: Decimal | null): Decimal | null {
-  return value && gain && computeChangePercent(value, new Big(value).minus(gain).toFixed());
+  if (value === null || gain === null) return null;
+  const base = new Big(value).minus(gain).abs();
+  return base.eq(0) ? null : divideAmount(new Big(gain).times(100), base);
 }
 
 /** Merges `positions` by security, or by box, into entries in `currency`, largest first. */

@@ -14,5 +14,6 @@ export { valueReportedHoldings } from './positions';
 export { computeSnapshotValue, repricePosition } from './repricing';
 export * from './returns';
 export * from './schemas';
+export * from './sorting';
 export type * from './types';
 export * from './valuation';

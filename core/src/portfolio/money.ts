@@ -7,6 +7,14 @@ import type { Money } from './schemas';
 /** Units of each currency per US dollar. */
 export type ExchangeRates = Readonly<Record<string, Decimal>>;
 
+/** big.js divides to 20 places by default, which is several times slower. */
+const TwoPlaceBig = Object.assign(Big(), { DP: 2 });
+
+/** Rounds half away from zero to two decimals. */
+export function divideAmount(dividend: Big, divisor: Big.BigSource): Decimal {
+  return roundMoney(new TwoPlaceBig(dividend).div(divisor));
+}
+
 export function roundMoney(amount: Big.BigSource): Decimal {
   return roundDecimal(amount, 2);
 }
@@ -28,7 +36,7 @@ export function convertAmount(
   if (fromCurrency === toCurrency) return roundMoney(amount);
   const fromRate = fromCurrency === 'USD' ? '1' : rates[fromCurrency];
   const toRate = toCurrency === 'USD' ? '1' : rates[toCurrency];
-  return fromRate && toRate ? roundMoney(new Big(amount).times(toRate).div(fromRate)) : null;
+  return fromRate && toRate ? divideAmount(new Big(amount).times(toRate), fromRate) : null;
 }
 
 /** Rounds each amount before adding, so that `total` equals the sum of the displayed rows. */

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import { computeChangePercent, roundDecimal, sumDecimals } from '../decimal';
+import { computeChangePercent, roundDecimal, sumDecimals, type Decimal } from '../decimal';
 import type { IsoDate } from '../time';
 import { roundMoney } from './money';
 import type { HistoryPoint, Performance, PerformanceRange, Portfolio } from './schemas';
@@ -20,6 +20,11 @@ export function computeCumulativeReturns(points: readonly ValuePoint[]): number[
     if (previous) growth *= computeGrowthFactor(previous, point);
     return growth - 1;
   });
+}
+
+/** Removes floating-point noise first, so that an exact half rounds away from zero. */
+export function toPercent(fraction: number): Decimal {
+  return roundDecimal((fraction * 100).toFixed(9), 2);
 }
 
 /** The history points that `range` covers, starting with the one that it is measured from. */
@@ -47,7 +52,7 @@ export function computePerformance(history: readonly HistoryPoint[]): Portfolio[
       startValue: start.value,
       deposits: roundMoney(deposits),
       gain: roundMoney(new Big(last.value).minus(start.value).minus(deposits)),
-      returnPct: hasReturn ? roundDecimal((returnFraction * 100).toFixed(9), 2) : null,
+      returnPct: hasReturn ? toPercent(returnFraction) : null,
       benchmarkPct:
         hasReturn && last.benchmark ? computeChangePercent(last.benchmark, start.benchmark) : null,
     };

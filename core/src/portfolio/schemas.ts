@@ -5,6 +5,7 @@ import { InstantSchema, IsoDateSchema } from '../time';
 
 /** The app route to which the linking portal redirects. */
 export const LINK_RETURN_PATH = 'portfolio';
+export const NATIVE_LINK_RETURN_URI = `tickpane://${LINK_RETURN_PATH}`;
 
 const NullableDecimalSchema = v.nullable(DecimalSchema);
 

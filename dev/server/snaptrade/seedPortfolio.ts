@@ -1,4 +1,9 @@
-import { roundMoney, type IsoDate, type SyncedAccount } from '@tickpane/core';
+import {
+  NATIVE_LINK_RETURN_URI,
+  roundMoney,
+  type IsoDate,
+  type SyncedAccount,
+} from '@tickpane/core';
 import type { ServerContext } from '@tickpane/server/context';
 import { runInTransaction, type Queryable } from '@tickpane/server/database/pool';
 import { addDays } from '@tickpane/server/market/holidays';
@@ -40,7 +45,7 @@ export async function seedPortfolio(context: ServerContext, userId: string): Pro
 
 /** Inserts the connection directly, so that no sync job is left in the queue. */
 async function linkSampleBrokerage(context: ServerContext, userId: string): Promise<string> {
-  const response = await fetch(await startLink(context, userId, 'tickpane://portfolio'), {
+  const response = await fetch(await startLink(context, userId, NATIVE_LINK_RETURN_URI), {
     method: 'POST',
     body: new URLSearchParams({ institution: SAMPLE_INSTITUTION }),
     redirect: 'manual',

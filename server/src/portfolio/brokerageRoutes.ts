@@ -3,6 +3,7 @@ import {
   HOUR_MS,
   LINK_RETURN_PATH,
   LinkResponseSchema,
+  NATIVE_LINK_RETURN_URI,
   type BrokerConnection,
 } from '@tickpane/core';
 import type { FastifyRequest } from 'fastify';
@@ -19,8 +20,6 @@ import { listConnections, queueSync, requireConnection } from './connectionStore
 import { deletePortfolioData } from './deletePortfolioData';
 import { confirmLink, disconnectBrokerage, startLink } from './linking';
 
-const NATIVE_RETURN_URI = `tickpane://${LINK_RETURN_PATH}`;
-
 /** Stops one user from exhausting the SnapTrade limit that all users share. */
 const USER_RATE_LIMIT = { maxRequests: 30, windowMs: HOUR_MS };
 
@@ -35,7 +34,10 @@ export function registerBrokerageRoutes(app: App, context: ServerContext): void 
   const { database, settings, clock, logger } = context;
   const webReturnUris = settings.CORS_ORIGINS.map((origin) => `${origin}/${LINK_RETURN_PATH}`);
   const LinkRequestSchema = v.object({
-    redirectUri: v.optional(v.picklist([NATIVE_RETURN_URI, ...webReturnUris]), NATIVE_RETURN_URI),
+    redirectUri: v.optional(
+      v.picklist([NATIVE_LINK_RETURN_URI, ...webReturnUris]),
+      NATIVE_LINK_RETURN_URI,
+    ),
     connectionId: v.optional(ConnectionIdSchema),
   });
 

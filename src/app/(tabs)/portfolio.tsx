@@ -1,5 +1,1 @@
-import { TabScreen } from '@/components/shell/Screen';
-
-export default function Route() {
-  return <TabScreen title="portfolio" />;
-}
+export { PortfolioScreen as default } from '@/components/portfolio/PortfolioScreen';

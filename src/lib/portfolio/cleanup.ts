@@ -1,15 +1,23 @@
-import { usePortfolioStore } from '@/stores/portfolio';
+import { clearPortfolioDigest } from '@/lib/digests/refreshDigests';
+import { waitForHydration } from '@/lib/storage/persistedStore';
+import { clearPortfolioStore, usePortfolioStore } from '@/stores/portfolio';
+import { isSignedIn, useSessionStore } from '@/stores/session';
 
-let generation = 0;
-
-/** Changes whenever the data is cleared. Discard a reply requested under an earlier value. */
-export function getPortfolioGeneration(): number {
-  return generation;
-}
-
+/** Removes the device's copies. The widgets follow, because they subscribe to these stores. */
 export async function clearPortfolioData(): Promise<void> {
-  generation++;
-  await usePortfolioStore.clear();
+  await Promise.all([clearPortfolioStore(), clearPortfolioDigest()]);
 }
 
-export function startPortfolioCleanup(): void {}
+/** Clears the data whenever the user changes: on sign-out, a 401 and account deletion. */
+export function startPortfolioCleanup(): void {
+  void waitForHydration().then(() => {
+    // The app may have been killed between a change of user and the clearing.
+    const { userId } = useSessionStore.getState();
+    const ownerId = usePortfolioStore.getState().connections?.[0]?.userId ?? userId;
+    if (!isSignedIn() || ownerId !== userId) void clearPortfolioData();
+
+    useSessionStore.subscribe((session, previous) => {
+      if (session.userId !== previous.userId) void clearPortfolioData();
+    });
+  });
+}
