@@ -2,15 +2,16 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { playHaptic } from '@/lib/haptics';
 import { useTheme, type Tone } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, IconDisc } from './Icon';
 import { Touchable } from './Touchable';
 
+const THUMB_TRAVEL = 20;
 const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 p-3';
 
 interface RowContentProps {
@@ -78,28 +79,33 @@ export function OptionRow({ isSelected, onPress, role = 'radio', ...content }: O
   );
 }
 
+/** The whole row is the switch, since the system control alone is under 44 points high. */
 export function SwitchRow({ value, onValueChange, isDisabled, ...content }: SwitchRowProps) {
-  const { colors } = useTheme();
-
-  function handleValueChange(nextValue: boolean): void {
-    playHaptic('tick');
-    onValueChange(nextValue);
-  }
-
-  const toggle = (
-    <Switch
-      aria-label={content.title}
-      value={value}
+  const { tw } = useTheme();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 180 }) }],
+  }));
+  return (
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      label={getSpokenLabel(content)}
       disabled={isDisabled}
-      onValueChange={handleValueChange}
-      hitSlop={12}
-      trackColor={{ false: colors['line-strong'], true: colors.accent }}
-      thumbColor={colors['on-header']}
-      // react-native-web reads the thumb's "on" color from this prop instead of `thumbColor`.
-      {...{ activeThumbColor: colors['on-header'] }}
-    />
+      onPress={() => onValueChange(!value)}
+      className={ROW_CLASSES}
+      pressedClassName="bg-muted"
+    >
+      <RowContent {...content} />
+      <View style={tw('w-13 rounded-full p-1', value ? 'bg-accent' : 'bg-line-strong')}>
+        <Animated.View
+          style={[
+            tw('h-6 w-6 rounded-full depth-button', value ? 'bg-on-accent' : 'bg-on-header'),
+            thumbStyle,
+          ]}
+        />
+      </View>
+    </Touchable>
   );
-  return <Row {...content} trailing={toggle} />;
 }
 
 function RowContent({ title, caption, icon, tone }: RowContentProps) {
