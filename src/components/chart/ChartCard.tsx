@@ -21,9 +21,12 @@ const RANGE_CHOICES = CHART_RANGES.map((range) => ({ value: range, label: range 
 
 export function ChartCard({ symbol, currency }: PricedListing) {
   const { tw } = useTheme();
-  const [range, setRange] = useState<ChartRange>('1D');
+  const [chosenRange, setChosenRange] = useState<ChartRange | null>(null);
   const [showsCandles, setShowsCandles] = useState(false);
   const [width, setWidth] = useState(0);
+  // Listings without intraday prices, such as mutual funds, open on a longer range.
+  const isEmpty = useBars(symbol, chosenRange ?? '1D').data?.bars.length === 0;
+  const range = chosenRange ?? (isEmpty ? '1Y' : '1D');
   const { data: series, error } = useBars(symbol, range);
 
   return (
@@ -51,7 +54,7 @@ export function ChartCard({ symbol, currency }: PricedListing) {
           label={getText('chart.range')}
           choices={RANGE_CHOICES}
           value={range}
-          onChange={setRange}
+          onChange={setChosenRange}
         />
       </View>
     </Card>
