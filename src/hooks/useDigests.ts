@@ -36,6 +36,9 @@ export function usePortfolioDigest(): DigestQuery<PortfolioDigest> {
     queryKey: ['digests', PORTFOLIO_DIGEST_ID],
     queryFn: () => refreshPortfolioDigest().then(() => null),
     staleTime: 0,
+    // `refreshAll` handles these, and checks the plan first so that a downgrade causes no 403.
+    refetchOnWindowFocus: false,
+    refetchOnReconnect: false,
   });
   return { digest, error, isFetching, refetch };
 }
