@@ -45,7 +45,6 @@ export function HomeScreenWidget({ widget, setup, publication }: HomeScreenWidge
     <div
       role="group"
       aria-label={`${WIDGET_CATALOG[setup.type].title} widget`}
-      data-widget-id={widget.widgetId}
       className={clsx(styles.widget, widget.size !== 'small' && styles.wide)}
     >
       <WidgetView tree={tree} onOpenLink={router.navigate} onRefresh={refreshAll} />

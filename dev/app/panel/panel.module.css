@@ -91,6 +91,7 @@
 .row {
   display: flex;
   align-items: center;
+  min-width: 0;
   gap: 6px;
 }
 

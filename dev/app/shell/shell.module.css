@@ -10,7 +10,7 @@
   font-family: Inter-Medium, system-ui, sans-serif;
   background:
     radial-gradient(60% 80% at 35% 110%, var(--accent-line), transparent),
-    radial-gradient(50% 60% at 0% 0%, var(--accent-tint), transparent), var(--muted);
+    radial-gradient(50% 60% at 0% 0%, var(--accent-tint), transparent), light-dark(#f1f0f4, #0a0b14);
   --column-height: clamp(600px, 100vh - 40px, 864px);
 }
 

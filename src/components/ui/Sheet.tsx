@@ -78,6 +78,9 @@ export function Sheet({
       // Without these, the sheet's pan gesture takes horizontal drags from a slider on Android.
       activeOffsetY={PAN_THRESHOLDS}
       failOffsetX={PAN_THRESHOLDS}
+      // Over-drag adds hidden padding, into which a focus change can scroll the pinned parts.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       keyboardBlurBehavior="restore"
       backdropComponent={hasUnsavedChanges ? StaticBackdrop : DismissingBackdrop}
       backgroundComponent={SheetBackground}

@@ -33,7 +33,8 @@ export function PlacedWidgetSheet({
       chosenSetup && setup.widgetId !== null
         ? assignWidgetSetup(chosenSetup, setup.widgetId)
         : setup;
-    updateWidgetSetup(editedSetup, draft);
+    // Only the launcher can resize a placed widget, so the previewed size is not saved.
+    updateWidgetSetup(editedSetup, { ...draft, size: initialSize });
     onSaved();
   }
 

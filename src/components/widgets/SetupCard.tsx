@@ -24,7 +24,10 @@ interface SetupCardProps {
 export function SetupCard({ setup, data, onEdit, onPlace }: SetupCardProps) {
   const { tw, scheme } = useTheme();
   const name = getSetupName(setup, data.watchlists);
-  const caption = `${getPlacementText(setup)} · ${getText(`configure.style.${setup.style}`)}`;
+  const caption = getText('widgets.caption', {
+    placement: getPlacementText(setup),
+    style: getText(`configure.style.${setup.style}`),
+  });
 
   function deleteWithUndo(): void {
     deleteWidgetSetup(setup.id);

@@ -12,6 +12,7 @@ export const widgetsText = {
   'widgets.saved': 'Widget saved',
   'widgets.pin': 'Add to home screen',
   'widgets.pinNamed': 'Add to home screen: {name}',
+  'widgets.caption': '{placement} · {style} style',
   'widgets.placed': 'On your home screen',
   'widgets.unplaced': 'Not on your home screen',
   'widgets.setupNumber': 'Setup {setupNumber}',
