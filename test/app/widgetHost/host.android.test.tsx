@@ -19,7 +19,6 @@ import { buildWatchlist } from '../../fixtures/watchlists';
 import { setUpTestApp } from '../support/testApp';
 
 jest.mock('react-native-android-widget/lib/commonjs/AndroidWidget', () => ({ AndroidWidget: {} }));
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
