@@ -83,7 +83,7 @@ export const SCENARIOS = {
   }),
   'New user': defineScenario({
     watchlists: [{ id: 'tech', name: 'Tech', symbols: ['TSLA', 'AAPL'] }],
-    portfolio: buildPortfolio({ connections: [], accounts: [] }),
+    portfolio: buildPortfolio({ history: SAMPLE_DATA.portfolio?.history.slice(-1) }),
     portfolioDigest: null,
   }),
   'No data': defineScenario({
@@ -91,6 +91,11 @@ export const SCENARIOS = {
     watchlists: SAMPLE_DATA.watchlists,
     entitlement: SAMPLE_DATA.entitlement,
     isSignedIn: true,
+  }),
+  'Nothing set up': defineScenario({
+    watchlists: [],
+    portfolio: buildPortfolio({ connections: [], accounts: [] }),
+    portfolioDigest: null,
   }),
   Stale: defineScenario({}, {}, 6),
   Locked: defineScenario({ entitlement: FREE_ENTITLEMENT }, { sourceRef: 'DELETED' }, 10),

@@ -128,9 +128,7 @@ describe('Performance', () => {
       data: { portfolio: buildPortfolio({ history }) },
     });
 
-    expect(label).toContain(
-      'Since Dec 28, +$500.00, up 5.00%. 3 months, change unknown. Year, change unknown',
-    );
+    expect(label).toContain('up 0.81%. Since Dec 28, +$500.00, up 5.00%. As of');
   });
 
   test('names the session’s weekday once it is no longer today', () => {

@@ -145,6 +145,12 @@ describe('lists', () => {
     expect(buildTexts('watchlist', { style: 'terminal', data })).toContain('308.80p');
   });
 
+  test('names an index rather than showing its symbol', () => {
+    const data = buildListData([buildQuote({ symbol: '^DJI' })]);
+
+    expect(buildTexts('watchlist', { size: 'small', data })).toContain('Dow');
+  });
+
   test('speaks each row with its direction in words', () => {
     expect(buildTree('watchlist').label).toContain('TSLA, 355.84, down 1.73%');
   });

@@ -7,7 +7,7 @@ import type { StackNode } from '../tree';
 import { createRuledColumns, getRuledColumnWidth } from './grid';
 import { formatAmount, isPortfolioStale } from './portfolio';
 import type { Ticker } from './ticker';
-import { createTickerList } from './tickerList';
+import { prepareTickerLists } from './tickerList';
 
 const TOP_MARGIN = 12;
 const HEADING_HEIGHT = 14;
@@ -27,13 +27,13 @@ export function createContributors(context: LayoutContext, portfolio: Portfolio)
   if (rowCount === 0) return null;
 
   const listArea = { width: getRuledColumnWidth(area.width, 2), height: rowCount * ROW_HEIGHT };
+  const allTickers = groups.flatMap(({ tickers }) => tickers);
+  const createList = prepareTickerLists(style, allTickers, listArea, rowCount);
   const emptyText = createText(style, 'None', { role: 'body', size: 12.5, color: 'muted' });
   const columns = groups.map(({ heading, tickers }) =>
     createColumn([
       { ...createText(style, heading, { role: 'caption', size: 10.5 }), height: HEADING_HEIGHT },
-      tickers.length > 0
-        ? createTickerList(style, tickers, listArea, rowCount)
-        : { ...emptyText, height: ROW_HEIGHT },
+      tickers.length > 0 ? createList(tickers) : { ...emptyText, height: ROW_HEIGHT },
     ]),
   );
   return createColumn([createBox({ height: TOP_MARGIN }), createRuledColumns(style, columns)], {

@@ -18,6 +18,7 @@ import { createRule, insertBetween, RULE_THICKNESS } from './rules';
 const LIST_TEXT_SIZES = [13, 12] as const;
 const MIN_SPACING = 10;
 const MAX_SPACING = 24;
+const LEAD_MARGIN = 5;
 
 const BYLINE_GAP = 5;
 const MIN_SOURCE_WIDTH = 56;
@@ -94,7 +95,10 @@ function spreadHeadlines(
 function createLeadStory(context: LayoutContext, item: NewsItem): Child[] {
   const { style, area } = context;
   const byline = createByline(context, item);
-  const titleArea = { width: area.width, height: area.height - measureHeight(byline) };
+  const titleArea = {
+    width: area.width,
+    height: area.height - measureHeight(byline) - LEAD_MARGIN,
+  };
   const lines = createParagraph(style, item.title, titleArea, {
     role: 'headline',
     size: 17,

@@ -8,10 +8,11 @@ import {
   SPACER,
   type Child,
 } from '../layout/nodes';
-import { createNumber, createText } from '../layout/text';
+import { createNumber } from '../layout/text';
 import type { StackNode, TextNode } from '../tree';
 import { createChangeBadge, createChangeText, createValueText } from './change';
 import { createGrowingChart } from './chart';
+import { createEmptyPanel } from './notice';
 import type { Ticker } from './ticker';
 
 const FIGURE_GAP = 7;
@@ -33,23 +34,8 @@ export function createHero(
   const height = area.height - measureHeight(figures, margin, ...footer);
   const chart = ticker.sparkline?.points.length
     ? createGrowingChart(style, ticker, { ...area, height })
-    : createMissingChartNote(context, height);
+    : createEmptyPanel(style, 'No chart yet', height);
   return [figures, margin, chart, ...footer];
-}
-
-function createMissingChartNote({ style }: LayoutContext, height: number): StackNode {
-  const note = createText(style, 'No chart yet', {
-    role: 'caption',
-    size: 11,
-    align: 'center',
-    grow: true,
-  });
-  if (height < note.height) return createRow([], { grow: true });
-  return createRow([note], {
-    grow: true,
-    fill: 'panel',
-    radius: Math.min(style.cardRadius, height / 3),
-  });
 }
 
 function createStackedFigures(context: LayoutContext, ticker: Ticker, detail?: string): StackNode {

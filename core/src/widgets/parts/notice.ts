@@ -1,8 +1,9 @@
 import { NO_VALUE } from '../../format/numbers';
 import type { LayoutContext, WidgetContent } from '../layout/context';
-import { createBox, measureHeight, SPACER } from '../layout/nodes';
+import { createBox, createRow, measureHeight, SPACER } from '../layout/nodes';
 import { createParagraph, createWholeText } from '../layout/text';
-import type { TextNode } from '../tree';
+import type { StyleTokens } from '../styles/tokens';
+import type { TextNode, WidgetNode } from '../tree';
 import { createChart } from './chart';
 
 export const LOCKED_MESSAGE = 'Upgrade to view';
@@ -47,6 +48,22 @@ export function createLockedNotice(context: LayoutContext): Notice {
     chartArea,
   );
   return { summary, body: [...body, chart] };
+}
+
+/** Takes the place of a chart or of cards that have no data, in the rest of a column. */
+export function createEmptyPanel(style: StyleTokens, message: string, height: number): WidgetNode {
+  const text = createWholeText(style, message, {
+    role: 'caption',
+    size: 11,
+    align: 'center',
+    grow: true,
+  });
+  if (height < text.height) return SPACER;
+  return createRow([text], {
+    grow: true,
+    fill: 'panel',
+    radius: Math.min(style.cardRadius, height / 3),
+  });
 }
 
 function createNoticeBody(

@@ -5,6 +5,7 @@ import {
   createRow,
   measureMaxWidth,
   measureWidth,
+  SPACER,
   type Child,
 } from '../layout/nodes';
 import { createText } from '../layout/text';
@@ -47,13 +48,25 @@ export function getRowCapacity({ width, height }: WidgetDimensions): number {
   return Math.max(denseCount, namedCount, Math.floor(height / 40));
 }
 
-/** Fills `area` with `rowCount` equal rows. Rows beyond the last ticker stay empty. */
+/** Fills `area` with equal rows. */
 export function createTickerList(
   style: StyleTokens,
   tickers: readonly Ticker[],
   area: WidgetDimensions,
-  rowCount = tickers.length,
 ): StackNode {
+  return prepareTickerLists(style, tickers, area, tickers.length)(tickers);
+}
+
+/**
+ * Sizes `rowCount` rows for all of `tickers`, so that lists side by side match. The returned
+ * function draws some of them as one list, and leaves its remaining rows empty.
+ */
+export function prepareTickerLists(
+  style: StyleTokens,
+  tickers: readonly Ticker[],
+  area: WidgetDimensions,
+  rowCount: number,
+): (listTickers: readonly Ticker[]) => StackNode {
   const rowHeight = Math.floor((area.height + RULE_THICKNESS) / rowCount - RULE_THICKNESS);
   const hasCharts = tickers.some(({ sparkline }) => sparkline?.points.length);
   const isTall = hasCharts && rowHeight >= MIN_TALL_ROW_HEIGHT;
@@ -67,16 +80,19 @@ export function createTickerList(
   const cellStyle = isTall ? { ...style, hasColumnRules: false } : style;
   const createCells = prepareCells(cellStyle, tickers, geometry);
 
-  const rows = tickers.map((ticker) => {
+  const createListRow = (ticker: Ticker): StackNode => {
     const props = { grow: true, ...getTickerLinkProps(ticker) };
     if (!isTall) return { ...createCells(ticker), ...props };
     const height = rowHeight - figuresHeight - TALL_ROW_BOTTOM_MARGIN;
     const chart = createChart(style, ticker, { width: area.width, height });
     const margin = createBox({ height: TALL_ROW_BOTTOM_MARGIN });
     return createColumn([{ ...createCells(ticker), grow: true }, chart, margin], props);
-  });
-  const emptyRows = Array.from({ length: rowCount - rows.length }, () => createBox({ grow: true }));
-  return createColumn(insertBetween([...rows, ...emptyRows], createRule(style)), { grow: true });
+  };
+  return (listTickers) => {
+    const emptyRows = Array.from({ length: rowCount - listTickers.length }, () => SPACER);
+    const rows = [...listTickers.map(createListRow), ...emptyRows];
+    return createColumn(insertBetween(rows, createRule(style)), { grow: true });
+  };
 }
 
 /** Sizes the columns for all of `tickers`: symbol and name, sparkline, price, change. */

@@ -7,20 +7,24 @@ import {
 import type { WidgetOptions } from '../setup';
 import type { WidgetAppearance, WidgetColor, WidgetPalette, WidgetTree } from '../tree';
 
-type Shades = Record<Exclude<WidgetColor, 'gain' | 'loss' | 'onFill'> | ChangeHue, `#${string}`>;
+type Shades = Record<
+  Exclude<WidgetColor, 'muted' | 'gain' | 'loss' | 'onFill'> | ChangeHue,
+  `#${string}`
+>;
 
 interface StyleColors extends Record<WidgetAppearance, Shades> {
   /** Set for a style that does not follow the system appearance. */
   readonly fixedAppearance?: WidgetAppearance;
 }
 
-// Rules and panels are translucent, so that they also work over a wallpaper.
+// Muted text, rules and panels are translucent, so that they also work over a wallpaper.
+const MUTED_ALPHA = 'A3';
+
 const STYLE_COLORS: Record<WidgetStyle, StyleColors> = {
   ios: {
     light: {
       background: '#FFFFFF',
       ink: '#111113',
-      muted: '#6C6C72',
       accent: '#0A63D6',
       rule: '#3C3C4329',
       panel: '#74748012',
@@ -32,7 +36,6 @@ const STYLE_COLORS: Record<WidgetStyle, StyleColors> = {
     dark: {
       background: '#161618',
       ink: '#FFFFFF',
-      muted: '#9A9AA1',
       accent: '#5AA9FF',
       rule: '#EBEBF526',
       panel: '#EBEBF510',
@@ -47,7 +50,6 @@ const STYLE_COLORS: Record<WidgetStyle, StyleColors> = {
     light: {
       background: '#EDF0E8',
       ink: '#0E1510',
-      muted: '#566259',
       accent: '#8A4F00',
       rule: '#0E151038',
       panel: '#0E151012',
@@ -59,7 +61,6 @@ const STYLE_COLORS: Record<WidgetStyle, StyleColors> = {
     dark: {
       background: '#070A08',
       ink: '#E4EFE6',
-      muted: '#84968A',
       accent: '#FFB224',
       rule: '#9FE0B438',
       panel: '#9FE0B414',
@@ -74,7 +75,6 @@ const STYLE_COLORS: Record<WidgetStyle, StyleColors> = {
     light: {
       background: '#F7F0E1',
       ink: '#211B14',
-      muted: '#6B6050',
       accent: '#8A2322',
       rule: '#211B1440',
       panel: '#211B1410',
@@ -86,7 +86,6 @@ const STYLE_COLORS: Record<WidgetStyle, StyleColors> = {
     dark: {
       background: '#201B15',
       ink: '#F4EBD8',
-      muted: '#AFA38D',
       accent: '#EB9A8C',
       rule: '#F4EBD840',
       panel: '#F4EBD814',
@@ -100,7 +99,6 @@ const STYLE_COLORS: Record<WidgetStyle, StyleColors> = {
     light: {
       background: '#F0F0EE',
       ink: '#0A0A0A',
-      muted: '#666666',
       accent: '#CC151D',
       rule: '#0A0A0A2B',
       panel: '#FFFFFF8C',
@@ -112,7 +110,6 @@ const STYLE_COLORS: Record<WidgetStyle, StyleColors> = {
     dark: {
       background: '#000000',
       ink: '#FFFFFF',
-      muted: '#919191',
       accent: '#FF3B41',
       rule: '#FFFFFF33',
       panel: '#FFFFFF14',
@@ -140,11 +137,11 @@ export function buildPalettes(
 
   const buildPalette = (appearance: WidgetAppearance): WidgetPalette => {
     const shades = colors[fixedAppearance ?? appearance];
-    const { background, ink, muted, accent, rule, panel } = shades;
+    const { background, ink, accent, rule, panel } = shades;
     return {
       background: `${background}${alpha}`,
       ink,
-      muted,
+      muted: `${ink}${MUTED_ALPHA}`,
       accent,
       rule,
       panel,

@@ -63,33 +63,36 @@ export const layOutPerformance = definePortfolioLayout(
 
     const dayRow = createDayRow(context, day);
     const contributors = size === 'large' && createContributors(context, portfolio);
-    const cards = createCardGrid(style, {
-      items: periods,
-      columnCount: periods.length,
-      area: { width: area.width, height: area.height - measureHeight(dayRow, contributors) },
-      createCard: (period, cardArea) => createPeriodCard(style, period, cardArea),
-    });
+    const height = area.height - measureHeight(dayRow, contributors);
+    const cards =
+      periods.length === 0
+        ? createEmptyPanel(style, 'No history yet', height)
+        : createCardGrid(style, {
+            items: periods,
+            columnCount: periods.length,
+            area: { width: area.width, height },
+            createCard: (period, cardArea) => createPeriodCard(style, period, cardArea),
+          });
     return { summary: [day, ...periods].map(describeTicker), body: [dayRow, cards, contributors] };
   },
 );
 
-/** The first range that is longer than the history runs from linking. Longer ones have no figure. */
+/** The first range that exceeds the history runs from linking. Longer ones are left out. */
 function getPeriods(context: LayoutContext, portfolio: Portfolio): Ticker[] {
-  const isStale = isPortfolioStale(context, portfolio);
-  const firstPartial = RANGES.find(({ range }) => portfolio.performance?.[range].isPartial);
-  return RANGES.map(({ range, title }) => {
+  const periods: Ticker[] = [];
+  for (const { range, title } of RANGES) {
     const performance = portfolio.performance?.[range];
-    if (!performance?.returnPct || (performance.isPartial && range !== firstPartial?.range)) {
-      return { title, changePct: null, isStale };
-    }
-    return {
+    if (!performance?.returnPct) break;
+    periods.push({
       title: performance.isPartial ? `Since ${formatMonthDay(performance.startDate)}` : title,
       value: formatAmount(context, performance.gain, { isSigned: true }),
       changePct: performance.returnPct,
-      isStale,
+      isStale: isPortfolioStale(context, portfolio),
       sparkline: buildReturnSparkline(portfolio, range),
-    };
-  });
+    });
+    if (performance.isPartial) break;
+  }
+  return periods;
 }
 
 function createGainText(

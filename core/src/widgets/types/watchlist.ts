@@ -17,7 +17,7 @@ import {
   getTickerLinkProps,
   type Ticker,
 } from '../parts/ticker';
-import { createTickerList, getRowCapacity } from '../parts/tickerList';
+import { createTickerList, getRowCapacity, prepareTickerLists } from '../parts/tickerList';
 import type { WidgetSortOrder } from '../setup';
 import { DEFAULT_INDEX_SET_ID, resolveWatchlist } from '../sources';
 
@@ -26,6 +26,7 @@ const MIN_SPLIT_COUNTS: Record<WidgetSize, number> = { small: 3, medium: 2, larg
 
 const TILE_MARGIN = 5;
 const TILE_LINE_COUNT = 3;
+const MIN_TILE_HEIGHT = 42;
 const PREFERRED_TILE_HEIGHT = 50;
 
 export function layOutWatchlist(context: LayoutContext): WidgetContent {
@@ -38,6 +39,7 @@ export function layOutWatchlist(context: LayoutContext): WidgetContent {
 export function layOutSplitWatchlist(context: LayoutContext): WidgetContent {
   const { style, size, area } = context;
   if (size === 'small') {
+    if (area.height < 2 * MIN_TILE_HEIGHT) return layOutWatchlist(context);
     const rowCount = Math.max(2, Math.floor(area.height / PREFERRED_TILE_HEIGHT));
     return layOutList(context, 2 * rowCount, (tickers) => createTiles(context, tickers));
   }
@@ -46,9 +48,8 @@ export function layOutSplitWatchlist(context: LayoutContext): WidgetContent {
   return layOutList(context, 2 * getRowCapacity(columnArea), (tickers) => {
     if (tickers.length < MIN_SPLIT_COUNTS[size]) return [createTickerList(style, tickers, area)];
     const rowCount = Math.ceil(tickers.length / 2);
-    const columns = splitIntoChunks(tickers, rowCount).map((columnTickers) =>
-      createTickerList(style, columnTickers, columnArea, rowCount),
-    );
+    const createList = prepareTickerLists(style, tickers, columnArea, rowCount);
+    const columns = splitIntoChunks(tickers, rowCount).map(createList);
     return [createRuledColumns(style, columns)];
   });
 }
