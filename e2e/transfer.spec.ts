@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { expect, test } from './support/fixtures';
-import { addWidget, getConfigureSheet, getWidget, openWithHomeScreen } from './support/homeScreen';
+import { addWidget, getWidget, openWithHomeScreen } from './support/homeScreen';
 
 const POSITIONS_CSV = 'Positions\n\nSymbol,Quantity\nMSFT,5\nBRK/B,2\nCash & Cash Investments,--\n';
 
@@ -46,8 +46,7 @@ test('a widget looks the same after import, backup, wipe and restore', async ({ 
   await page.getByRole('tab', { name: 'Settings' }).click();
   await chooseFile(page, 'Restore a backup', backupJson);
   await page.getByRole('tab', { name: 'Widgets' }).click();
-  await page.getByRole('button', { name: /^Edit Watchlist/ }).click();
-  await getConfigureSheet(page).getByRole('button', { name: 'Add to home screen' }).click();
+  await page.getByRole('button', { name: 'Add to home screen' }).click();
 
   await expect(getWidget(page, 'Watchlist')).toHaveText(widgetText);
   await expect(widget.getByText('MSFT')).toHaveCSS('font-family', /Newsreader/);

@@ -59,7 +59,7 @@ export const QuoteRow = memo(function QuoteRow({
   return (
     <Touchable
       testID="quote-row"
-      label={[symbol, name, ...spokenNumbers, ...notes].join(', ')}
+      label={[symbol, name, ...notes, ...spokenNumbers].join(', ')}
       onPress={() => openStock(symbol)}
       className={[
         getListRowClasses(isFirst, isLast),

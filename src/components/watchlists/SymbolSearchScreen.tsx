@@ -61,7 +61,7 @@ function MatchRow({ symbol, name, exchange }: SymbolMatch) {
   return (
     <Touchable
       testID="symbol-match"
-      label={[symbol, name, exchange, ...(isInList ? [getText('search.inList')] : [])].join(', ')}
+      label={[symbol, exchange, name, ...(isInList ? [getText('search.inList')] : [])].join(', ')}
       onPress={() => addSymbolWithToast(symbol, watchlist)}
       className="flex-row items-center gap-3 px-4 py-3"
       pressedClassName="bg-muted"

@@ -48,7 +48,7 @@ describe('after onboarding', () => {
     await screen.findByText('Apple Inc.');
     expect(getRowLabels()).toEqual([
       'AAPL, Apple Inc., 202.01, +1.01%',
-      'MSFT, Microsoft, 202.01, +1.01%, as of 3:50 PM',
+      'MSFT, Microsoft, as of 3:50 PM, 202.01, +1.01%',
       'NVDA, No price yet',
     ]);
   });
