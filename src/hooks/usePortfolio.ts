@@ -4,7 +4,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { SECOND_MS, type BrokerConnection } from '@tickpane/core';
+import { hasFeature, SECOND_MS, type BrokerConnection } from '@tickpane/core';
 
 import { getErrorText, hasStatus } from '@/lib/api/errors';
 import { queryClient } from '@/lib/api/queryClient';
@@ -12,31 +12,33 @@ import { refreshPortfolioDigest } from '@/lib/digests/refreshDigests';
 import { fetchConnections } from '@/lib/portfolio/connections';
 import { refreshPortfolio } from '@/lib/portfolio/refreshPortfolio';
 import { usePortfolioStore } from '@/stores/portfolio';
-import { useSessionStore } from '@/stores/session';
+import { useSessionStore, useTier } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 
 // The data is held only by `usePortfolioStore`, so clearing it leaves no copy in the query cache.
 
+const QUERY_NAME = 'portfolio';
 const SYNCING_POLL_MS = 2 * SECOND_MS;
 const LINKING_POLL_MS = 15 * SECOND_MS;
 
+/** Keeps the store fresh, and polls while a sync runs. Below Live it fetches only connections. */
 export function usePortfolioQuery(): UseQueryResult<null> {
-  return usePollingQuery('portfolio', refreshPortfolio);
-}
-
-export function useConnectionsQuery(): UseQueryResult<null> {
-  return usePollingQuery('brokerages', fetchConnections);
+  const userId = useSessionStore((session) => session.userId);
+  const isEntitled = hasFeature(useTier(), 'portfolio');
+  const refetchInterval = usePortfolioStore((state) => getPollInterval(state.connections ?? []));
+  return useQuery({
+    queryKey: [QUERY_NAME, userId, isEntitled],
+    queryFn: () => (isEntitled ? refreshPortfolio() : fetchConnections()).then(() => null),
+    staleTime: 0,
+    refetchInterval,
+  });
 }
 
 /** Refetches the portfolio and its digest. `usePortfolioQuery` reports a failure. */
 export async function reloadPortfolio(): Promise<void> {
-  const options = buildQueryOptions(
-    'portfolio',
-    useSessionStore.getState().userId,
-    refreshPortfolio,
-  );
-  await queryClient.cancelQueries(options);
-  await Promise.allSettled([queryClient.prefetchQuery(options), refreshPortfolioDigest()]);
+  const filters = { queryKey: [QUERY_NAME] };
+  await queryClient.cancelQueries(filters);
+  await Promise.allSettled([queryClient.invalidateQueries(filters), refreshPortfolioDigest()]);
 }
 
 /** Runs `change`, shows a failure as a toast, and reloads what depends on it. */
@@ -50,26 +52,6 @@ export function usePortfolioMutation<Input = void>(
       if (!hasStatus(error, 403)) showToast({ kind: 'error', message: getErrorText(error) });
     },
   });
-}
-
-function usePollingQuery(name: string, fetchIntoStore: () => Promise<void>): UseQueryResult<null> {
-  const userId = useSessionStore((session) => session.userId);
-  const refetchInterval = usePortfolioStore(({ connections }) =>
-    getPollInterval(connections ?? []),
-  );
-  return useQuery({ ...buildQueryOptions(name, userId, fetchIntoStore), refetchInterval });
-}
-
-function buildQueryOptions(
-  name: string,
-  userId: string | null,
-  fetchIntoStore: () => Promise<void>,
-) {
-  return {
-    queryKey: [name, userId],
-    queryFn: () => fetchIntoStore().then(() => null),
-    staleTime: 0,
-  };
 }
 
 function getPollInterval(connections: readonly BrokerConnection[]): number | false {

@@ -126,8 +126,11 @@ function createDateCursor<Item extends { readonly date: IsoDate }>(
   };
 }
 
-/** Covers only the currencies of `currentRates`, so that the past omits what the total omits. */
-function createRateCursor(
+/**
+ * Returns a lookup of a date's rates. Call it with ascending dates. It covers only the currencies
+ * of `currentRates`, so that the past omits what the total omits.
+ */
+export function createRateCursor(
   pastRates: readonly DatedRate[],
   currentRates: ExchangeRates,
 ): (date: IsoDate) => ExchangeRates {

@@ -1,7 +1,7 @@
 export { computeAllocation, getBoxLabels } from './allocation';
 export * from './boxSnapshots';
 export * from './flows';
-export type { AccountSnapshot, DatedRate, Snapshot } from './history';
+export { createRateCursor, type AccountSnapshot, type DatedRate, type Snapshot } from './history';
 export {
   apportionAmount,
   convertAmount,

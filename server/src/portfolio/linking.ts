@@ -3,7 +3,7 @@ import { MINUTE_MS, toInstant } from '@tickpane/core';
 import type { ServerContext } from '../context';
 import { runInTransaction, type Queryable } from '../database/pool';
 import { deletePortfolioDigest } from '../digests/portfolioDigestStore';
-import type { BrokerageCredentials, ReportedConnection } from './brokerage';
+import { BrokerageError, type BrokerageCredentials, type ReportedConnection } from './brokerage';
 import { callBrokerage } from './callBrokerage';
 import { listConnections, lockPortfolio, queueSync, requireConnection } from './connectionStore';
 import { ensureCredentials, findCredentials } from './credentials';
@@ -55,13 +55,16 @@ export async function checkPendingLinks(context: ServerContext): Promise<void> {
     `SELECT user_id AS "userId" FROM brokerage_users
      WHERE link_expires_at IS NOT NULL ORDER BY link_expires_at`,
   );
+  let isReachable = true;
   for (const { userId } of rows) {
     try {
-      await confirmLink(context, userId);
-      await endExpiredLink(context, userId);
+      if (isReachable) await confirmLink(context, userId);
     } catch (err) {
       context.logger.warn({ err }, 'Could not check a pending brokerage link');
+      // One timeout per user would occupy a worker for minutes.
+      isReachable = !(err instanceof BrokerageError && err.status === null);
     }
+    await endExpiredLink(context, userId);
   }
 }
 

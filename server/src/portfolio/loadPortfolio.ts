@@ -1,7 +1,6 @@
 import {
   valuePortfolio,
   type AccountSnapshot,
-  type DatedRate,
   type Money,
   type Portfolio,
   type PortfolioRecords,
@@ -13,7 +12,7 @@ import { runInTransaction, type Queryable } from '../database/pool';
 import type { DailyClose } from '../market/marketData';
 import { listAccounts } from './accountStore';
 import { listConnections } from './connectionStore';
-import { loadMarketPrices } from './marketPrices';
+import { listExchangeRates, loadMarketPrices } from './marketPrices';
 
 const BENCHMARK_SYMBOL = '^GSPC';
 
@@ -63,20 +62,10 @@ async function readRecords(
       `SELECT currency, flow AS amount FROM portfolio_snapshots
        WHERE user_id = $1 AND is_flow_estimated`,
     ),
-    pastRates: await readPastRates(transaction, snapshots),
+    pastRates: snapshots[0]
+      ? await listExchangeRates(transaction, listCurrencies(snapshots), snapshots[0].date)
+      : [],
   };
-}
-
-async function readPastRates(
-  transaction: Queryable,
-  snapshots: readonly AccountSnapshot[],
-): Promise<DatedRate[]> {
-  const { rows } = await transaction.query<DatedRate>(
-    `SELECT date, currency, units_per_usd AS "unitsPerUsd" FROM exchange_rates
-     WHERE currency = ANY($1) AND date >= $2 ORDER BY date`,
-    [listCurrencies(snapshots), snapshots[0]?.date],
-  );
-  return rows;
 }
 
 function listCurrencies(snapshots: readonly AccountSnapshot[]): string[] {

@@ -1,8 +1,9 @@
-import type { MarketPrices, ReportedHoldings } from '@tickpane/core';
+import type { DatedRate, IsoDate, MarketPrices, ReportedHoldings } from '@tickpane/core';
 
 import type { ServerContext } from '../context';
+import type { Queryable } from '../database/pool';
 
-export type PricedAccount = Pick<ReportedHoldings, 'cash' | 'positions'> & {
+type PricedAccount = Pick<ReportedHoldings, 'cash' | 'positions'> & {
   readonly currency: string;
 };
 
@@ -49,6 +50,20 @@ export async function saveExchangeRates(
       [currency, sessionDate, unitsPerUsd],
     );
   }
+}
+
+/** Oldest first. */
+export async function listExchangeRates(
+  database: Queryable,
+  currencies: readonly string[],
+  startDate: IsoDate,
+): Promise<DatedRate[]> {
+  const { rows } = await database.query<DatedRate>(
+    `SELECT date, currency, units_per_usd AS "unitsPerUsd" FROM exchange_rates
+     WHERE currency = ANY($1) AND date >= $2 ORDER BY date`,
+    [currencies, startDate],
+  );
+  return rows;
 }
 
 function getPairSymbol(currency: string): string {

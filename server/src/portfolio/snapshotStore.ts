@@ -2,6 +2,7 @@ import {
   computeBoxSnapshots,
   computeSnapshotValue,
   convertAmount,
+  createRateCursor,
   estimateFlow,
   resolveFlows,
   type Activity,
@@ -14,6 +15,7 @@ import {
 
 import type { Queryable } from '../database/pool';
 import type { ActivityBatch } from './fetchAccounts';
+import { listExchangeRates } from './marketPrices';
 
 /** Each sync of a session overwrites that session's values and adds to its flows. */
 export async function saveSnapshots(
@@ -51,11 +53,24 @@ export async function replaceActivities(
   { startDate, items }: ActivityBatch,
   rates: ExchangeRates,
 ): Promise<void> {
-  const activities = items.map(({ date, kind, amount, currency }) => ({
-    date,
-    kind,
-    amount: convertAmount(amount, currency ?? account.currency, account.currency, rates),
-  }));
+  const currencies = new Set([
+    account.currency,
+    ...items.flatMap(({ currency }) => currency ?? []),
+  ]);
+  const pastRates = await listExchangeRates(transaction, [...currencies], startDate);
+  const getRatesOn = createRateCursor(pastRates, rates);
+  const activities = items
+    .toSorted((a, b) => Date.parse(a.date) - Date.parse(b.date))
+    .map(({ date, kind, amount, currency }) => ({
+      date,
+      kind,
+      amount: convertAmount(
+        amount,
+        currency ?? account.currency,
+        account.currency,
+        getRatesOn(date),
+      ),
+    }));
   await transaction.query(
     'DELETE FROM portfolio_activities WHERE user_id = $1 AND account_id = $2 AND date >= $3',
     [userId, account.id, startDate],

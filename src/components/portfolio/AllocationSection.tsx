@@ -77,7 +77,7 @@ function AllocationChart({ allocation }: Pick<Portfolio, 'allocation'>) {
             {getText('portfolio.allocation.shorts')}
           </AppText>
           {shorts.map((entry) => (
-            <LegendRow key={entry.id} {...entry} color={colors.line} />
+            <LegendRow key={entry.id} {...entry} color={colors.secondary} />
           ))}
         </View>
       )}

@@ -14,7 +14,7 @@ import {
   Section,
   SwitchRow,
 } from '@/components/ui';
-import { reloadPortfolio, useConnectionsQuery } from '@/hooks/usePortfolio';
+import { reloadPortfolio, usePortfolioQuery } from '@/hooks/usePortfolio';
 import { getText } from '@/i18n';
 import { deleteSyncedData, disconnectBrokerage } from '@/lib/portfolio/connections';
 import { usePortfolioStore } from '@/stores/portfolio';
@@ -30,7 +30,7 @@ export function BrokerageSection() {
 }
 
 function BrokerageSettings() {
-  const { error, refetch } = useConnectionsQuery();
+  const { error, refetch } = usePortfolioQuery();
   const connections = usePortfolioStore((state) => state.connections);
   const hideAmounts = useSettingsStore((settings) => settings.hideAmounts);
 

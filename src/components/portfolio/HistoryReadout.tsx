@@ -26,7 +26,7 @@ export function HistoryReadout({ points, currency, caption, sharedIndex }: Histo
 
   return (
     <View style={tw('flex-1 gap-1.5')}>
-      <View style={tw('flex-row flex-wrap gap-x-5')}>
+      <View style={tw('flex-row gap-x-4')}>
         <LegendItem
           label={getText('portfolio.history.return')}
           percent={point?.returnPct}
@@ -56,14 +56,20 @@ interface LegendItemProps {
 function LegendItem({ label, percent, swatchClassName }: LegendItemProps) {
   const { tw } = useTheme();
   return (
-    <View accessible>
+    <View accessible style={tw('shrink')}>
       <View style={tw('flex-row items-center gap-1.5')}>
         <View style={tw('h-[3px] w-3 rounded-full', swatchClassName)} />
-        <AppText variant="caption" color="secondary">
+        <AppText variant="caption" color="secondary" className="shrink">
           {label}
         </AppText>
       </View>
-      <AppText variant="heading" color={getChangeColor(percent)} isNumeric>
+      <AppText
+        variant="heading"
+        color={getChangeColor(percent)}
+        isNumeric
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {formatSignedPercent(percent)}
       </AppText>
     </View>

@@ -7,21 +7,19 @@ import {
   type Portfolio,
 } from '@tickpane/core';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import Percent from 'lucide-react-native/icons/percent';
-import Wallet from 'lucide-react-native/icons/wallet';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { PLOT_HEIGHT, TIME_AXIS_HEIGHT } from '@/components/chart/geometry';
-import { AppText, Card, EmptyState, IconButton, SegmentedControl } from '@/components/ui';
+import { AppText, Button, Card, EmptyState, SegmentedControl } from '@/components/ui';
 import { useAmountFormat } from '@/hooks/useAmountFormat';
 import { getText } from '@/i18n';
 import { getChangeColor, useTheme } from '@/theme';
 
 import { HistoryChart } from './HistoryChart';
 import { HistoryReadout } from './HistoryReadout';
-import { buildChartPoints } from './historySeries';
+import { buildChartPoints, type HistoryMode } from './historySeries';
 import { StatisticCard, StatisticGrid } from './StatisticCard';
 
 const RANGE_CHOICES = PERFORMANCE_RANGES.map((range) => ({ value: range, label: range }));
@@ -34,7 +32,7 @@ interface RangeProps {
 export function HistorySection({ portfolio }: { readonly portfolio: Portfolio }) {
   const { history, performance, estimatedDeposits, currency } = portfolio;
   const { tw } = useTheme();
-  const { formatAmount } = useAmountFormat();
+  const { isHidden, formatAmount } = useAmountFormat();
   const [range, setRange] = useState<PerformanceRange>('3M');
   const linkDate = formatDate(history[0]?.date ?? portfolio.sessionDate);
 
@@ -62,7 +60,7 @@ export function HistorySection({ portfolio }: { readonly portfolio: Portfolio })
           onChange={setRange}
         />
       </Card>
-      <RangeStatistics portfolio={portfolio} performance={performance[range]} />
+      {!isHidden && <RangeStatistics portfolio={portfolio} performance={performance[range]} />}
       {Number(estimatedDeposits) !== 0 && (
         <AppText variant="caption" color="warning" className="px-1">
           {getText('portfolio.history.estimated', {
@@ -85,10 +83,11 @@ function RangeChart({
   const { tw } = useTheme();
   const { isHidden } = useAmountFormat();
   const [width, setWidth] = useState(0);
-  const [prefersValue, setPrefersValue] = useState(false);
+  const [selectedMode, setSelectedMode] = useState<HistoryMode>('return');
   const sharedIndex = useSharedValue<number | null>(null);
 
-  const showsValue = prefersValue && !isHidden;
+  const mode = isHidden ? 'return' : selectedMode;
+  const otherMode = mode === 'return' ? 'value' : 'return';
   const points = buildChartPoints(getRangeHistory(portfolio, range));
   const chartProps = { points, sharedIndex, currency: portfolio.currency };
   const startsAtLinking = performance.startDate === portfolio.history[0]?.date;
@@ -106,18 +105,18 @@ function RangeChart({
       <View style={tw('flex-row gap-2')}>
         <HistoryReadout {...chartProps} caption={caption} />
         {!isHidden && (
-          <IconButton
-            icon={showsValue ? Percent : Wallet}
-            label={getText(`portfolio.history.${showsValue ? 'showReturn' : 'showValue'}`)}
+          <Button
+            label={getText(`portfolio.history.mode.${otherMode}`)}
+            spokenLabel={getText(`portfolio.history.mode.${otherMode}.spoken`)}
+            size="small"
+            className="min-w-[68px] self-start"
             variant="tinted"
-            onPress={() => setPrefersValue(!showsValue)}
+            onPress={() => setSelectedMode(otherMode)}
           />
         )}
       </View>
       <View style={{ height: PLOT_HEIGHT + TIME_AXIS_HEIGHT }}>
-        {width > 0 && (
-          <HistoryChart {...chartProps} mode={showsValue ? 'value' : 'return'} width={width} />
-        )}
+        {width > 0 && <HistoryChart {...chartProps} mode={mode} width={width} />}
       </View>
     </View>
   );

@@ -15,6 +15,7 @@ import { View } from 'react-native';
 import { ChangeBadge } from '@/components/quotes/ChangeBadge';
 import { AppText, Button, RowGroup, Section, SegmentedControl } from '@/components/ui';
 import { useAmountFormat } from '@/hooks/useAmountFormat';
+import { useIsQuoteStale } from '@/hooks/useIsQuoteStale';
 import { getText } from '@/i18n';
 import { useTheme } from '@/theme';
 
@@ -45,7 +46,7 @@ export function HoldingsSection({ portfolio }: { readonly portfolio: Portfolio }
           <EntryRow
             key={entry.id}
             entry={entry}
-            currency={portfolio.currency}
+            portfolio={portfolio}
             changeField={changeField}
             onPress={() => setSelectedId(entry.id)}
           />
@@ -117,22 +118,27 @@ function ColumnHeaders({ changeField }: { readonly changeField: ChangeField }) {
 
 interface EntryRowProps {
   readonly entry: AllocationEntry;
-  readonly currency: string;
+  readonly portfolio: Portfolio;
   readonly changeField: ChangeField;
   readonly onPress: () => void;
 }
 
-function EntryRow({ entry, currency, changeField, onPress }: EntryRowProps) {
+function EntryRow({ entry, portfolio, changeField, onPress }: EntryRowProps) {
   const { formatAmount } = useAmountFormat();
+  const isStale = useIsQuoteStale(portfolio);
   const change = entry[changeField];
   return (
     <ValueRow
       title={entry.symbol}
       caption={entry.name}
-      value={formatAmount(entry.marketValue, currency)}
+      value={formatAmount(entry.marketValue, portfolio.currency)}
       valueCaption={entry.percent ? formatPercent(entry.percent) : undefined}
       trailing={
-        <ChangeBadge changePct={change} className={[CHANGE_COLUMN_CLASSES, 'justify-center']} />
+        <ChangeBadge
+          changePct={change}
+          isStale={isStale}
+          className={[CHANGE_COLUMN_CLASSES, 'justify-center']}
+        />
       }
       trailingLabel={`${getText(`portfolio.holdings.${changeField}`)} ${formatSignedPercent(change)}`}
       onPress={onPress}

@@ -82,7 +82,7 @@ function PortfolioContent() {
           ))}
         </RowGroup>
       )}
-      {hasAccounts && <PortfolioSections portfolio={portfolio} />}
+      {hasAccounts ? <PortfolioSections portfolio={portfolio} /> : <EmptyLinkState />}
     </>
   );
 }

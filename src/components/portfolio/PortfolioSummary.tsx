@@ -4,7 +4,6 @@ import {
   formatTimestamp,
   formatWeekday,
   getLocalIsoDate,
-  isQuoteStale,
   sumDecimals,
   toInstant,
   type Portfolio,
@@ -14,8 +13,8 @@ import { View } from 'react-native';
 import { ChangeBadge } from '@/components/quotes/ChangeBadge';
 import { AppText } from '@/components/ui';
 import { buildSpokenLabel, useAmountFormat } from '@/hooks/useAmountFormat';
+import { useIsQuoteStale } from '@/hooks/useIsQuoteStale';
 import { getPluralText, getText } from '@/i18n';
-import { useIsOffline } from '@/stores/connectivity';
 import { useTimeContext } from '@/stores/currentTime';
 import { getChangeColor, useTheme } from '@/theme';
 
@@ -51,7 +50,7 @@ function TotalValue({ portfolio }: SummaryProps) {
   const { tw } = useTheme();
   const { isHidden, formatAmount, formatSignedAmount } = useAmountFormat();
   const time = useTimeContext();
-  const isStale = isQuoteStale(portfolio, time.now, useIsOffline());
+  const isStale = useIsQuoteStale(portfolio);
 
   const isToday = sessionDate === getLocalIsoDate(toInstant(time.now), time);
   const day = isToday ? getText('portfolio.today') : formatWeekday(sessionDate);

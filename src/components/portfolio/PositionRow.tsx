@@ -22,7 +22,7 @@ export function PositionRow({
 
   const caption =
     quantity &&
-    getText('portfolio.holdings.quantity', {
+    getText(price ? 'portfolio.holdings.quantity' : 'portfolio.holdings.unpricedQuantity', {
       quantity: maskText(formatQuantity(quantity)),
       price: formatMoney(price, currency, getPriceDecimals(price ?? 0, symbol)),
     });

@@ -12,7 +12,7 @@ interface StatisticCardProps {
   readonly color?: ColorToken;
 }
 
-/** Two cards abreast, or one when a value needs the room. */
+/** Lays out its cards two abreast. */
 export function StatisticGrid({ children }: PropsWithChildren) {
   const { tw } = useTheme();
   return <View style={tw('flex-row flex-wrap gap-2')}>{children}</View>;
@@ -24,12 +24,12 @@ export function StatisticCard({ label, value, detail, color }: StatisticCardProp
       accessible
       role="group"
       aria-label={buildSpokenLabel(label, value, detail)}
-      className="min-w-[48%] grow gap-0.5 px-3.5 py-3"
+      className="grow basis-2/5 gap-0.5 px-3.5 py-3"
     >
       <AppText variant="caption" color="secondary">
         {label}
       </AppText>
-      <AppText variant="subheading" color={color} isNumeric>
+      <AppText variant="subheading" color={color} isNumeric numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </AppText>
       {detail ? (

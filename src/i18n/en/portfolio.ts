@@ -27,8 +27,10 @@ export const portfolioText = {
 
   'portfolio.history.range': 'History range',
   'portfolio.history.chart': 'Portfolio history chart',
-  'portfolio.history.showValue': 'Chart the value',
-  'portfolio.history.showReturn': 'Chart the return',
+  'portfolio.history.mode.value': 'Value',
+  'portfolio.history.mode.value.spoken': 'Chart the value',
+  'portfolio.history.mode.return': 'Return',
+  'portfolio.history.mode.return.spoken': 'Chart the return',
   'portfolio.history.return': 'Your return',
   'portfolio.history.benchmark': 'S&P 500',
   'portfolio.history.since': 'Since {date}',
@@ -38,7 +40,7 @@ export const portfolioText = {
   'portfolio.history.gain': 'Gain or loss',
   'portfolio.history.endValue': 'Ending value',
   'portfolio.history.footnote':
-    'History starts on {date}, when you first linked. Your return is time-weighted, so deposits and withdrawals don’t move it. The S&P 500 is shown without dividends.',
+    'History starts on {date}, when you first linked. An account linked later counts as a deposit. Your return is time-weighted, so deposits don’t move it. The S&P 500 excludes dividends.',
   'portfolio.history.estimated':
     'About {amount} of net deposits is inferred from balance changes that your brokerage hasn’t itemized yet.',
   'portfolio.history.empty.title': 'Your history starts here',
@@ -50,8 +52,7 @@ export const portfolioText = {
   'portfolio.allocation.count.one': 'holding',
   'portfolio.allocation.count.other': 'holdings',
   'portfolio.allocation.shorts': 'Short or owed',
-  'portfolio.allocation.footnote':
-    'Cash of {amount} is in your total but not in these percentages.',
+  'portfolio.allocation.footnote': 'Percentages leave out your cash of {amount}.',
   'portfolio.allocation.noPercentages':
     'Your holdings add up to zero or less, so they are shown as amounts only.',
 
@@ -73,6 +74,7 @@ export const portfolioText = {
   'portfolio.holdings.dayGain': 'Day gain',
   'portfolio.holdings.gain': 'Gain on cost',
   'portfolio.holdings.quantity': '{quantity} at {price}',
+  'portfolio.holdings.unpricedQuantity': '{quantity} with no price',
   'portfolio.holdings.cost': 'Cost {amount}',
   'portfolio.holdings.excluded': 'Excluded',
   'portfolio.holdings.openStock': 'Open {symbol}',

@@ -22,8 +22,13 @@ const PORTAL_OPTIONS = {
   showInRecents: true,
 };
 
+/** With no connection left, as after a deletion on another device, the stored portfolio goes too. */
 export function fetchConnections(): Promise<void> {
-  return savePortfolioRead(requestWithSession(ConnectionsResponseSchema, { url: '/brokerages' }));
+  return savePortfolioRead(
+    requestWithSession(ConnectionsResponseSchema, { url: '/brokerages' }).then((reply) =>
+      reply.connections.length > 0 ? reply : { ...reply, portfolio: null, news: [] },
+    ),
+  );
 }
 
 /** Opens the linking portal. With `connectionId`, the user signs in to that brokerage again. */

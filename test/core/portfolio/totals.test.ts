@@ -1,3 +1,4 @@
+import { sortAllocation } from '@tickpane/core';
 import { describe, expect, it } from 'vitest';
 
 import {
@@ -102,6 +103,29 @@ describe('the allocation', () => {
     );
     expect(valueRecords({ accounts }).allocation).toMatchObject([{ marketValue: '2000.00' }]);
   });
+});
+
+describe('sortAllocation', () => {
+  const positions = [
+    buildShares('B', 1, 900),
+    buildShares('A', 1, null),
+    buildShares('C', 1, 1000),
+  ];
+
+  it.each([
+    ['symbol', false, 'ABC'],
+    ['marketValue', true, 'CBA'],
+    ['marketValue', false, 'BCA'],
+  ] as const)(
+    'sorts by %s, descending %s, with unknown values last',
+    (field, isDescending, expected) => {
+      const entries = sortAllocation(valueOneAccount({ positions }).allocation, {
+        field,
+        isDescending,
+      });
+      expect(listField(entries, 'symbol').join('')).toBe(expected);
+    },
+  );
 });
 
 describe('the gain on cost', () => {

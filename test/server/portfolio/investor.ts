@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { BrokerConnection } from '@tickpane/core';
 import { findCredentials } from '@tickpane/server/portfolio/credentials';
 import { syncConnection } from '@tickpane/server/portfolio/syncConnection';
 
@@ -27,15 +28,15 @@ export function toInvestor(stack: DevStack, session: TestSession) {
   async function connectRemotely(accounts: SimulatedAccount[], institution = 'Alder Securities') {
     await session.sendRequest('POST', '/brokerages/link');
     const remote = { id: randomUUID(), institution, disabled: false, accounts };
-    const { userId } = await getCredentials();
-    stack.standIns.snapTrade.state.connectionsByUser.get(userId).push(remote);
+    const externalUserId = (await getCredentials())?.userId ?? '';
+    stack.standIns.snapTrade.state.connectionsByUser.get(externalUserId)?.push(remote);
     return remote;
   }
 
   async function linkBrokerage(accounts: SimulatedAccount[], institution?: string) {
     const remote = await connectRemotely(accounts, institution);
     const { connections } = (await session.sendRequest('POST', '/brokerages/confirm')).json();
-    const { id } = connections.find(({ state }) => state === 'linking');
+    const { id } = connections.find(({ state }: BrokerConnection) => state === 'linking');
     await stack.jobs.drainQueue();
     return { id, remote, runSync: () => syncConnection(stack.context, id) };
   }
@@ -67,7 +68,7 @@ export function failRequests(stack: DevStack, pathPart: string, status: number, 
 }
 
 export function recordRequests(stack: DevStack) {
-  const paths = [];
+  const paths: string[] = [];
   stack.standIns.snapTrade.state.interceptRequest = (url) => void paths.push(url.pathname);
   return paths;
 }

@@ -21,6 +21,10 @@ async function syncAfterClose(date) {
   await runJobAfter(stack, 0);
 }
 
+function setRate(currency, last) {
+  return stack.control.inject({ method: 'PUT', url: `/prices/USD${currency}=X`, body: { last } });
+}
+
 const getPerformance = async (investor) => (await investor.getPortfolio()).performance.All;
 
 describe('performance across syncs', () => {
@@ -95,16 +99,29 @@ describe('performance across syncs', () => {
   });
 
   it('values each past day at the exchange rate of that day', async () => {
-    const setYenRate = (last) =>
-      stack.control.inject({ method: 'PUT', url: '/prices/USDJPY=X', body: { last } });
     const investor = await createLinkedInvestor(stack);
-    await setYenRate(150);
+    await setRate('JPY', 150);
     await investor.linkBrokerage([buildAccount({ currency: 'JPY', cash: { JPY: 150_000 } })]);
 
     stack.clock.freezeAt('2027-01-07T16:00:00Z');
-    await setYenRate(125);
+    await setRate('JPY', 125);
     await runJobAfter(stack, 0);
     const { history } = await investor.getPortfolio();
     expect(history.map(({ value }) => value)).toEqual(['11000.00', '11200.00']);
+  });
+
+  it('converts a foreign deposit at the exchange rate of its own day', async () => {
+    const investor = await createLinkedInvestor(stack);
+    stack.clock.freezeAt('2027-01-07T16:00:00Z');
+    await setRate('CAD', 1.25);
+    investor.account.cash.CAD = 1000;
+    await investor.connection.runSync();
+
+    stack.clock.freezeAt('2027-01-08T16:00:00Z');
+    await setRate('CAD', 1.6);
+    const deposit = buildActivity('CONTRIBUTION', 1000, '2027-01-07');
+    investor.account.activities = [{ ...deposit, currency: { code: 'CAD' } }];
+    await investor.connection.runSync();
+    expect(await getPerformance(investor)).toMatchObject({ deposits: '800.00', gain: '-175.00' });
   });
 });
