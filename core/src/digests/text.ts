@@ -1,7 +1,7 @@
 import type { Citation } from './schemas';
 
 /** A run of text and the citation that follows it, if any. */
-export interface DigestSegment {
+interface DigestSegment {
   readonly text: string;
   readonly citation: Citation | null;
 }

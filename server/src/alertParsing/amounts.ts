@@ -5,8 +5,7 @@ import { buildPhraseTable, matchPhrase, type Match, type Token } from './tokens'
 import type { Trend } from './vocabulary';
 
 /** `dollars` is whichever dollar the listing trades in, and `points` is the listing's own unit. */
-export type UnitName =
-  'percent' | 'points' | 'dollars' | 'USD' | 'CAD' | 'EUR' | 'GBP' | 'JPY' | 'INR';
+type UnitName = 'percent' | 'points' | 'dollars' | 'USD' | 'CAD' | 'EUR' | 'GBP' | 'JPY' | 'INR';
 
 export interface Amount extends ParsedNumber {
   readonly unit: UnitName | null;
@@ -44,6 +43,9 @@ const PREFIX_UNITS = new Map(
 
 const ARTICLES = buildPhraseTable([[true, 'a, of a']]);
 
+/** A number before one of these is not a price: "50 million shares", "its 200-day". */
+const COUNTED_NOUNS = ['shares', 'day', 'session'];
+
 const ONE: ParsedNumber = { value: new Big(1), isScaleImplied: false };
 
 /** Matches `[sign] [unit] number [unit]`: `-5%`, `$1,250`, `250p`, `half a percent`, `a dollar`. */
@@ -59,8 +61,8 @@ export function matchAmount(tokens: readonly Token[]): Match<Amount> | null {
   const statedNumber = consume(matchNumber(tokens.slice(tokenCount)));
   const suffix = consume(matchUnitSuffix(tokens.slice(tokenCount)));
   const number = statedNumber ?? (suffix && tokens[0]?.lowercase === 'a' ? ONE : null);
-  const isShareCount = tokens[tokenCount]?.lowercase === 'shares';
-  if (!number || isShareCount || !areUnitsCompatible(prefix, suffix)) return null;
+  const isCount = !suffix && COUNTED_NOUNS.includes(tokens[tokenCount]?.lowercase ?? '');
+  if (!number || isCount || !areUnitsCompatible(prefix, suffix)) return null;
 
   const unit = suffix ?? prefix;
   const cents = suffix?.name === 'dollars' ? consume(matchCents(tokens.slice(tokenCount))) : null;

@@ -124,7 +124,8 @@ function getPriceKind({ amount, terms, termsAfter, trend, degree }: Clause): Con
   if (hasRole(terms, 'reach')) return 'level';
   if (isOffset) return 'change';
   if (hasRole(terms, 'to', 'bound')) return 'level';
-  if (hasRole(terms, 'by', 'currentPrice') || amount.sign) return 'change';
+  if (hasRole(terms, 'by', 'currentPrice')) return 'change';
+  if (amount.sign) return 'smallChange';
   if (!hasRole(terms, 'move')) return degree ? 'level' : null;
   if (trend === 'down' && degree === 'down') return 'level';
   return trend === 'up' && degree === 'up' ? 'levelOrChange' : 'smallChange';

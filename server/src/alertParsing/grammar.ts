@@ -22,6 +22,9 @@ const MAX_SUBJECT_TOKEN_COUNT = 7;
 const OTHER_REQUEST_PATTERN =
   /^(is(?! it possible)|are|has|have|when is|when 's|trade(?! desk)|get me) /;
 
+/** "my AAPL gain hits 20%" is about the user's position, not the listing's price. */
+const POSITION_PATTERN = /\bmy\b.*\b(gain|loss|losses|return|worth|value)\b/i;
+
 /** In "AAPL, NOW down 5%", the second ticker would otherwise pass as filler. */
 const TICKER_LIST_PATTERN = /\b(?!OK)[A-Z]{2,5}, ?[A-Z]{2,5}\b.*[a-z]/;
 
@@ -41,9 +44,8 @@ const PREDICATE_PATTERN = /^(\p{L}+[^s]s|is|above|below|over|under|up|down|at|[<
 export function listReadings(sentence: string): Reading[] {
   const tokens = tokenize(sentence);
   if (tokens.length > MAX_SENTENCE_TOKEN_COUNT) return [];
-  if (OTHER_REQUEST_PATTERN.test(getPhraseKey(tokens)) || TICKER_LIST_PATTERN.test(sentence)) {
-    return [];
-  }
+  if (OTHER_REQUEST_PATTERN.test(getPhraseKey(tokens))) return [];
+  if (POSITION_PATTERN.test(sentence) || TICKER_LIST_PATTERN.test(sentence)) return [];
 
   const prefixTerms = tokens.map((_, index) => readTerms(tokens.slice(0, index)));
   const suffixTerms = tokens.map((_, index) => readTerms(tokens.slice(index)));

@@ -42,7 +42,8 @@ async function resolveName(source: ListingSource, text: string): Promise<string[
   const isWrittenAsTicker = text.startsWith('$') || text === text.toUpperCase();
   if (isQuoted && isWrittenAsTicker) return [ticker];
 
-  const matches = await source.searchSymbols(name.replace(/^\$/, '').replace(/ and /i, ' & '));
+  // The query stops before "and", which a listing may spell "&".
+  const matches = await source.searchSymbols(name.replace(/^\$| and .*/gi, ''));
   const companies = matches.filter((match) => !DERIVED_SECURITY_PATTERN.test(match.name));
   const exactSymbols = listSymbols(companies.filter((match) => isSameName(match.name, name)));
   if (isQuoted || matches.some(({ symbol }) => symbol === ticker)) {

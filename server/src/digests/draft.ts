@@ -15,7 +15,7 @@ export interface Draft {
   readonly otherHeadlines: readonly NewsItem[];
 }
 
-export type DigestText = Pick<Digest, 'title' | 'body' | 'citations'>;
+type DigestText = Pick<Digest, 'title' | 'body' | 'citations'>;
 
 const ATTRIBUTION_VERBS = ['reported', 'wrote', 'ran the headline'];
 

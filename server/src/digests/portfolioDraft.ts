@@ -23,7 +23,7 @@ import {
 } from './prose';
 import type { SessionMoment } from './schedule';
 
-export interface PortfolioFacts {
+interface PortfolioFacts {
   readonly portfolio: Portfolio;
   readonly leaders: readonly Contribution[];
   readonly notes: readonly AttributionNote[];

@@ -4,7 +4,7 @@ import { DateTime } from 'luxon';
 
 import type { SessionMoment } from './schedule';
 
-export interface NamedMove {
+interface NamedMove {
   readonly name: string;
   readonly changePct: Decimal;
 }

@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS, type Digest, type TradingSession } from '@tickpane/
 
 import type { ExchangeCalendar } from '../market/calendar';
 
-export type SessionPhase = 'morning' | 'midday' | 'afternoon' | 'close';
+type SessionPhase = 'morning' | 'midday' | 'afternoon' | 'close';
 
 /** The point in a trading session that a digest describes. */
 export interface SessionMoment {

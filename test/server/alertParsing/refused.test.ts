@@ -40,6 +40,8 @@ const SENTENCES_BY_REASON = {
     'AAPL RSI below 30',
     'AAPL P/E under 25',
     'AAPL falls below its 200 day average',
+    'AAPL crosses its 50-day',
+    'my AAPL gain hits 20%',
     'Tesla sales drop 10%',
   ],
   'an order or another request': [
