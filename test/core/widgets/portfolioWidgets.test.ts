@@ -131,6 +131,12 @@ describe('Performance', () => {
     expect(label).toContain('up 0.81%. Since Dec 28, +$500.00, up 5.00%. As of');
   });
 
+  test('says that there is no history on the day of linking', () => {
+    const portfolio = buildPortfolio({ history: buildHistory([['2027-01-06', '50000']]) });
+
+    expect(buildTexts('performance', { data: { portfolio } })).toContain('No history yet');
+  });
+
   test('names the session’s weekday once it is no longer today', () => {
     expect(buildTexts('performance', { now: '2027-01-07T12:00:00Z' })).toContain('Wed');
   });

@@ -17,6 +17,7 @@ import { createChangeText } from '../parts/change';
 import { createGrowingChart, MIN_CHART_HEIGHT } from '../parts/chart';
 import { createContributors } from '../parts/contributors';
 import { createCardGrid } from '../parts/grid';
+import { createEmptyPanel } from '../parts/notice';
 import {
   buildReturnSparkline,
   definePortfolioLayout,
