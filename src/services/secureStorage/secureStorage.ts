@@ -1,5 +1,4 @@
-export type SecretKey =
-  'tickpane.sessionToken' | 'tickpane.pendingSignIn' | 'tickpane.tokenToRevoke';
+type SecretKey = 'tickpane.sessionToken' | 'tickpane.pendingSignIn' | 'tickpane.tokenToRevoke';
 
 /** Encrypted storage for secrets. It is readable from background tasks. */
 export interface SecureStorage {

@@ -48,10 +48,16 @@ let owner;
 let ownerIds;
 let ownerSecrets;
 
-// The owner has a row in every kind of table: a purchase, a fired alert, a portfolio and a digest.
+async function getOwnerJson(url) {
+  const response = await owner.sendRequest('GET', url);
+  if (response.statusCode !== 200)
+    throw new Error(`GET ${url} failed: ${response.body} ${stack.logLines}`);
+  return response.json();
+}
+
+// The owner has a purchase, a fired alert, a portfolio and a digest.
 beforeAll(async () => {
   owner = await createSampleSession(stack, 'ai');
-  const getJson = async (url) => (await owner.sendRequest('GET', url)).json();
   const setPrice = (last) =>
     stack.control.inject({ method: 'PUT', url: '/prices/OWNED', body: { last } });
   const ids = {
@@ -70,7 +76,7 @@ beforeAll(async () => {
   await setPrice('101');
   await stack.jobs.runJob('check-alerts');
 
-  const { connections, groups, accounts, total } = await getJson('/portfolio');
+  const { connections, groups, accounts, total } = await getOwnerJson('/portfolio');
   ownerSecrets = [
     owner.userId,
     owner.email,
@@ -83,8 +89,8 @@ beforeAll(async () => {
     ...ids,
     connectionId: connections[0].id,
     groupId: groups[0].id,
-    eventId: (await getJson('/alerts/history')).events[0].id,
-    digestId: (await getJson('/digests/portfolio')).id,
+    eventId: (await getOwnerJson('/alerts/history')).events[0].id,
+    digestId: (await getOwnerJson('/digests/portfolio')).id,
   };
 });
 
