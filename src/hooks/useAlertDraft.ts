@@ -1,4 +1,4 @@
-import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import {
   AlertRuleSchema,
   buildAlertDefinition,
@@ -13,7 +13,8 @@ import { useState } from 'react';
 
 import { requestWithSession } from '@/lib/account/requestWithSession';
 import { hasStatus } from '@/lib/api/errors';
-import { fetchQuotes } from '@/lib/quotes';
+
+import { useQuotePolling } from './useMarketData';
 
 export interface AlertFields {
   readonly type: AlertType;
@@ -71,7 +72,8 @@ export function useAlertDraft({ alert, symbol, onForbidden }: AlertDraftOptions)
   }
 
   const rule = getRule();
-  useQuoteRefresh(rule?.symbol ?? fields.symbol);
+  const previewSymbol = rule?.symbol ?? fields.symbol;
+  useQuotePolling(previewSymbol ? [previewSymbol] : []);
   return {
     fields,
     definition: rule && buildAlertDefinition(id, rule, fields.type === 'nl' ? sentence : null),
@@ -84,14 +86,6 @@ export function useAlertDraft({ alert, symbol, onForbidden }: AlertDraftOptions)
       if (sentence) parsing.mutate(sentence);
     },
   };
-}
-
-function useQuoteRefresh(symbol: string | null): void {
-  useQuery({
-    queryKey: ['alertQuote', symbol],
-    queryFn: symbol ? () => fetchQuotes([symbol]).then(() => null) : skipToken,
-    staleTime: 0,
-  });
 }
 
 function requestRule(text: string): Promise<AlertRule> {

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getUnlockedAlertIds } from '@tickpane/core';
 
 import { syncAlerts } from '@/lib/alerts/syncAlerts';
@@ -18,7 +18,7 @@ export function useAlerts(): StoredAlert[] {
 }
 
 /** Syncs the alerts and fetches their quotes on mount and on `refetch`. Both land in the stores. */
-export function useAlertsRefresh() {
+export function useAlertsRefresh(): UseQueryResult<null> {
   return useQuery({ queryKey: ['alerts'], queryFn: refreshAlerts, staleTime: 0 });
 }
 

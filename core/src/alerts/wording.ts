@@ -10,14 +10,14 @@ import type { Quote } from '../market/schemas';
 import type { AlertNotification } from './notifications';
 import type { AlertEvent, AlertRule } from './schemas';
 
-/** `AAPL rises to 100.00 or higher`, `AAPL is down 5% or more on the day`. */
+/** `AAPL rises to 100.00 or higher`, `AAPL is down 5% or more in a day`. */
 export function describeAlertRule(rule: AlertRule, currency: string | null): string {
   const amount = formatThreshold(rule, currency);
   const conditions = {
     price: { above: `rises to ${amount} or higher`, below: `falls to ${amount} or lower` },
     percent: {
-      above: `is up ${amount} or more on the day`,
-      below: `is down ${amount} or more on the day`,
+      above: `is up ${amount} or more in a day`,
+      below: `is down ${amount} or more in a day`,
     },
   };
   return `${rule.symbol} ${conditions[rule.type][rule.comparator]}`;

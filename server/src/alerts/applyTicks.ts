@@ -23,9 +23,12 @@ const REACTIVATE_SQL = `
   WITH ${TICKS_SQL}
   UPDATE alerts
   SET state = 'active', is_armed = is_alert_armed(type, comparator, threshold, previous_price)
-  FROM ticks
-  WHERE state = 'triggered' AND alerts.symbol = ticks.symbol
-    AND last_triggered_session <> "sessionDate"`;
+  FROM ticks, LATERAL (
+    SELECT server_id FROM alerts
+    WHERE symbol = ticks.symbol AND state = 'triggered' AND last_triggered_session <> "sessionDate"
+    OFFSET 0
+  ) triggered
+  WHERE alerts.server_id = triggered.server_id`;
 
 /**
  * Each branch of `reached` is one range of `alerts_by_threshold` that holds only alerts about to
@@ -85,7 +88,7 @@ export async function applyTicks(
   now: number,
 ): Promise<void> {
   await acquireExclusiveAlertLock(transaction);
-  // The planner overestimates the probes, and compiling the plan costs more than running it.
+  // JIT compilation only adds latency to short index probes.
   await transaction.query('SET LOCAL jit = off');
 
   const parameters = [JSON.stringify(ticks), toInstant(now)];

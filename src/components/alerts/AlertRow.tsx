@@ -67,7 +67,7 @@ export function AlertRow({ alert, onEdit }: AlertRowProps) {
         <IconButton
           icon={alert.isPaused ? Play : Pause}
           label={getText(alert.isPaused ? 'alerts.resumeRule' : 'alerts.pauseRule', { rule })}
-          onPress={() => toggleAlertPause(alert)}
+          onPress={() => (alert.splitRatio ? onEdit(alert) : toggleAlertPause(alert))}
         />
       }
     />

@@ -17,7 +17,7 @@ export function AlertsButton({ variant = 'plain' }: { readonly variant?: 'plain'
       <IconButton
         icon={hasUnviewedEvents ? BellRing : Bell}
         variant={variant}
-        label={getText(hasUnviewedEvents ? 'alerts.titleWithNews' : 'alerts.title')}
+        label={getText(hasUnviewedEvents ? 'alerts.titleWithActivity' : 'alerts.title')}
         onPress={() => router.push('/alerts')}
       />
       {hasUnviewedEvents && (

@@ -32,13 +32,14 @@ export function RuleFields({ type, draft }: RuleFieldsProps) {
       <SymbolField symbol={fields.symbol} onChange={(symbol) => updateFields({ symbol })} />
       {fields.symbol !== null && (
         <>
+          {/* First, so that it stays above the keyboard on a small phone. */}
+          <ThresholdField type={type} symbol={fields.symbol} draft={draft} />
           <SegmentedControl
             label={getText('alerts.form.comparator')}
             choices={comparatorChoices}
             value={fields.comparator}
             onChange={(comparator) => updateFields({ comparator })}
           />
-          <ThresholdField type={type} symbol={fields.symbol} draft={draft} />
         </>
       )}
     </>

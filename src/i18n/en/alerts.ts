@@ -1,6 +1,6 @@
 export const alertsText = {
   'alerts.title': 'Alerts',
-  'alerts.titleWithNews': 'Alerts, new activity',
+  'alerts.titleWithActivity': 'Alerts, new activity',
   'alerts.new': 'New alert',
   'alerts.newForStock': 'Get a notification when {symbol} moves',
   'alerts.edit': 'Edit alert',
@@ -17,7 +17,7 @@ export const alertsText = {
   'alerts.list.footnote':
     'Checked every minute while the market is open. Each alert fires at most once per session.',
   'alerts.empty.title': 'No alerts yet',
-  'alerts.empty.message': 'Pick a price or a daily move, and Tickpane watches the market for you.',
+  'alerts.empty.message': 'Pick a price or a daily move, and get notified when it happens.',
 
   'alerts.history.title': 'History',
   'alerts.history.showAll': 'Show all {count}',

@@ -12,8 +12,8 @@ describe('describeAlertRule', () => {
   it.each([
     ['price', 'above', '1250.5', 'AAPL rises to 1,250.50 or higher'],
     ['price', 'below', '90', 'AAPL falls to 90.00 or lower'],
-    ['percent', 'above', '4.5', 'AAPL is up 4.5% or more on the day'],
-    ['percent', 'below', '5', 'AAPL is down 5% or more on the day'],
+    ['percent', 'above', '4.5', 'AAPL is up 4.5% or more in a day'],
+    ['percent', 'below', '5', 'AAPL is down 5% or more in a day'],
   ] as const)('words %s %s %s', (type, comparator, threshold, expected) => {
     expect(describeAlertRule(buildAlertRule({ type, comparator, threshold }), 'USD')).toBe(
       expected,
