@@ -96,7 +96,7 @@ describe('a check', () => {
     // The foreign key check on `alert_events` waits for this lock, after the rows are written.
     await runInTransaction(stack.context.database, async (blocker) => {
       await blocker.query('SELECT FROM users WHERE id = $1 FOR UPDATE', [scenario.userId]);
-      const worker = fork(new URL('./support/checkProcess.mts', import.meta.url), [MONDAY], {
+      const worker = fork(new URL('./support/checkProcess.ts', import.meta.url), [MONDAY], {
         execArgv: ['--import', 'tsx'],
         env: { ...process.env, ...stack.environment },
       });

@@ -2,8 +2,9 @@ import { moveAlerts } from '@tickpane/server/alerts/ownership';
 import { runInTransaction } from '@tickpane/server/database/pool';
 import { describe, expect, it } from 'vitest';
 
+import { NATURAL_LANGUAGE } from '../../fixtures/alerts';
 import { setUpSharedStack } from '../support/testStack';
-import { NATURAL_LANGUAGE, startScenario, TUESDAY, WEDNESDAY } from './support/alertScenario';
+import { startScenario, TUESDAY, WEDNESDAY } from './support/alertScenario';
 
 const stack = setUpSharedStack();
 

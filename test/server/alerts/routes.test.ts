@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
+import { NATURAL_LANGUAGE } from '../../fixtures/alerts';
 import { setUpSharedStack } from '../support/testStack';
-import { NATURAL_LANGUAGE, PERCENT_ABOVE_5, startScenario } from './support/alertScenario';
+import { PERCENT_ABOVE_5, startScenario } from './support/alertScenario';
 
 const stack = setUpSharedStack();
 

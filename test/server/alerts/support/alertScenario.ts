@@ -11,7 +11,6 @@ export const WEDNESDAY = '2027-01-06T16:00:00.000Z';
 
 export const PERCENT_ABOVE_5 = { type: 'percent', comparator: 'above', threshold: '5' };
 export const PERCENT_BELOW_5 = { type: 'percent', comparator: 'below', threshold: '5' };
-export const NATURAL_LANGUAGE = { type: 'nl', ruleType: 'price', text: 'when it hits 100' };
 
 let symbolCount = 0;
 
