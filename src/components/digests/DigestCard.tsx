@@ -82,9 +82,12 @@ function DigestSummaryCard({ digest }: { readonly digest: Digest }) {
   const timestamp = formatTimestamp(digest.generatedAt, time);
   const leadSentence = getLeadSentence(digest.body);
   const sourceCount = digest.citations.length;
+  const sourceText = sourceCount > 0 && getPluralText('digest.sourceCount', sourceCount);
+  const header = `${getText(`digest.${digest.kind}`)}, ${timestamp}`;
+  const footer = [getText('digest.read'), sourceText].filter(Boolean).join(', ');
   return (
     <TouchableCard
-      label={`${getText(`digest.${digest.kind}`)}, ${timestamp}. ${digest.title}. ${leadSentence}`}
+      label={`${header}. ${digest.title}. ${leadSentence} ${footer}`}
       onPress={() => router.push({ pathname: '/digest/[id]', params: { id: digest.id } })}
       className="gap-2"
     >
@@ -102,9 +105,9 @@ function DigestSummaryCard({ digest }: { readonly digest: Digest }) {
           {getText('digest.read')}
         </AppText>
         <Icon icon={ChevronRight} size={16} color="accent" />
-        {sourceCount > 0 && (
+        {sourceText && (
           <AppText variant="caption" color="secondary" className="grow text-right">
-            {getPluralText('digest.sourceCount', sourceCount)}
+            {sourceText}
           </AppText>
         )}
       </View>
