@@ -2,6 +2,7 @@ import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-qu
 import {
   getBarsKey,
   MINUTE_MS,
+  SECOND_MS,
   type BarSeries,
   type ChartRange,
   type MarketStatus,
@@ -17,11 +18,12 @@ import { useBarsStore } from '@/stores/bars';
 import { useMarketStore } from '@/stores/market';
 
 const QUERY_KEY_PREFIX = 'market';
+const RETRY_INTERVAL_MS = 15 * SECOND_MS;
 const PRICE_INTERVAL_MS = MINUTE_MS;
 const CONTEXT_INTERVAL_MS = 5 * MINUTE_MS;
 
 /** `data` comes from a persisted store, so it can be present together with `error`. */
-export interface StoredQuery<Data> {
+interface StoredQuery<Data> {
   readonly data: Data | undefined;
   readonly error: Error | null;
 }
@@ -72,14 +74,14 @@ export function refetchMarketData(): Promise<void> {
 function usePolledQuery<Data>(
   queryKey: QueryKey,
   queryFn: () => Promise<Data>,
-  refetchInterval: number,
+  intervalMs: number,
 ): UseQueryResult<Data> {
   // Tabs and covered screens stay mounted, and must not keep polling.
   const subscribed = useIsFocused();
   return useQuery({
     queryKey: [QUERY_KEY_PREFIX, ...queryKey],
     queryFn,
-    refetchInterval,
+    refetchInterval: ({ state }) => (state.error ? RETRY_INTERVAL_MS : intervalMs),
     subscribed,
   });
 }

@@ -25,7 +25,7 @@ const UNKNOWN_SYMBOL_TTL_MS = 5 * MINUTE_MS;
 /** The closing auction's price can arrive this long after the close on a delayed feed. */
 const CLOSING_PRINT_WINDOW_MS = 20 * MINUTE_MS;
 
-export interface PreparedQuote {
+interface PreparedQuote {
   readonly quote: MarketQuote;
   /** The API's `Quote`, serialized once per refresh instead of once per request. */
   readonly fragment: Uint8Array;

@@ -7,9 +7,12 @@ export const VOLUME_HEIGHT = 24;
 
 const PRICE_TOP = 10;
 const PRICE_BOTTOM = PLOT_HEIGHT - VOLUME_HEIGHT - 6;
-const PRICE_TICK_COUNT = 4;
+const PRICE_TICK_COUNT = 5;
 const PRICE_LABEL_DIGIT_WIDTH = 7;
 const PRICE_LABEL_MARGIN = 10;
+
+/** A session's first bars start at the left edge instead of spreading over the whole plot. */
+const MIN_BAR_SLOT_COUNT = 18;
 
 /** A flat series is drawn in a band of this share of its price. */
 const FLAT_SERIES_PADDING = 0.005;
@@ -19,6 +22,7 @@ export interface ChartGeometry {
   readonly plotWidth: number;
   /** Every bar has the same width, so closed hours take none. */
   readonly barWidth: number;
+  readonly barCount: number;
   readonly minPrice: number;
   readonly maxPrice: number;
   readonly priceTicks: readonly { readonly price: number; readonly label: string }[];
@@ -32,7 +36,9 @@ export function getBaseline(series: BarSeries): Decimal | null {
 /** `series` must have at least one bar. */
 export function computeSeriesGeometry(series: BarSeries, width: number): ChartGeometry {
   const prices = series.bars.flatMap((bar) => [bar.l, bar.h]).concat(getBaseline(series) ?? []);
-  return computeGeometry(prices.map(Number), series.bars.length, width);
+  const barCount = series.bars.length;
+  const slotCount = Math.max(barCount, MIN_BAR_SLOT_COUNT);
+  return { ...computeGeometry(prices.map(Number), slotCount, width), barCount };
 }
 
 /** Fits the vertical scale to `prices`, and leaves room within `width` for its labels. */
@@ -57,7 +63,7 @@ export function computeGeometry(
 
   const labelLength = Math.max(...priceTicks.map(({ label }) => label.length));
   const plotWidth = width - labelLength * PRICE_LABEL_DIGIT_WIDTH - PRICE_LABEL_MARGIN;
-  return { plotWidth, barWidth: plotWidth / barCount, minPrice, maxPrice, priceTicks };
+  return { plotWidth, barWidth: plotWidth / barCount, barCount, minPrice, maxPrice, priceTicks };
 }
 
 export function getBarX(geometry: ChartGeometry, index: number): number {
@@ -72,7 +78,7 @@ export function getPriceY({ minPrice, maxPrice }: ChartGeometry, price: Decimal 
 }
 
 /** The index of the bar under `x`, or of the nearest bar when `x` is outside the plot. */
-export function getBarIndex({ plotWidth, barWidth }: ChartGeometry, x: number): number {
+export function getBarIndex({ barWidth, barCount }: ChartGeometry, x: number): number {
   'worklet';
-  return Math.floor(Math.min(Math.max(x, 0), plotWidth - barWidth / 2) / barWidth);
+  return Math.min(Math.max(Math.floor(x / barWidth), 0), barCount - 1);
 }

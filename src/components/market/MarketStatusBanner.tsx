@@ -1,7 +1,6 @@
 import {
   formatMonthDay,
   formatTimestamp,
-  formatWeekday,
   resolveMarketState,
   type MarketState,
   type MarketStatus,
@@ -56,7 +55,7 @@ export function MarketStatusBanner() {
 /** Names a holiday that falls among the scheduled sessions. */
 function HolidayNote({ status: { nextHoliday, sessions } }: { readonly status: MarketStatus }) {
   if (!nextHoliday || !sessions.some(({ date }) => date > nextHoliday.date)) return null;
-  const date = `${formatWeekday(nextHoliday.date)}, ${formatMonthDay(nextHoliday.date)}`;
+  const date = formatMonthDay(nextHoliday.date);
   return (
     <AppText variant="caption" color="secondary" className="text-center">
       {getText('market.holiday', { date, name: nextHoliday.name })}

@@ -7,7 +7,7 @@ const FAILURE_THRESHOLD = 5;
 const OPEN_DURATION_MS = 15 * SECOND_MS;
 
 /** Suspends calls to a provider that is failing or rate limited. */
-export interface CircuitBreaker {
+interface CircuitBreaker {
   isOpen(): boolean;
   /** Repeats of one `requestKey` count once, so that a single bad symbol cannot open the circuit. */
   recordFailure(requestKey: string, error: unknown): void;

@@ -11,7 +11,7 @@ const MAX_CLOCK_SKEW_MS = 5 * SECOND_MS;
 const FIRST_RETRY_DELAY_MS = 10 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
 
-export interface SourcePolicy<Value> {
+interface SourcePolicy<Value> {
   readonly kind: string;
   /** Null keeps the value in `previousValues`, if any. A key that is absent has failed. */
   fetchValues(

@@ -12,7 +12,7 @@ export interface CacheRow<Value> extends CacheRecord<Value> {
 }
 
 /** The rows of one `kind` in `market_cache`. Writers lock rows in key order to avoid deadlocks. */
-export interface CacheTable<Value> {
+interface CacheTable<Value> {
   selectRows(keys: readonly string[]): Promise<CacheRow<Value>[]>;
   /** Leases and returns the rows that need a refresh and that no other process is refreshing. */
   leaseRows(keys: readonly string[], now: number, leaseMs: number): Promise<CacheRow<Value>[]>;
