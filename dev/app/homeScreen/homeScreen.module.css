@@ -28,9 +28,10 @@
   grid-template-columns: 158px 158px;
   place-content: start center;
   gap: 0 22px;
-  padding-top: 14px;
+  padding-block: 14px;
   overflow-y: auto;
   scrollbar-width: none;
+  mask: linear-gradient(to top, transparent, #000 14px);
 }
 
 .wide,
@@ -137,6 +138,7 @@
   inset: auto 0 0;
   z-index: 1;
   box-sizing: border-box;
+  display: grid;
   max-height: calc(100% - 56px);
   padding: 8px 12px 24px;
   overflow-y: auto;

@@ -1,6 +1,7 @@
 .panel {
   box-sizing: border-box;
   display: flex;
+  flex: none;
   flex-direction: column;
   width: 340px;
   height: var(--column-height);

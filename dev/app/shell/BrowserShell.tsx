@@ -10,7 +10,7 @@ import { ControlPanel } from '../panel/ControlPanel';
 import { PhoneFrame, PhoneStatusBar } from './PhoneFrame';
 import styles from './shell.module.css';
 
-/** Fits the two phones. The control panel wraps below them until it fits too. */
+/** Fits the two phones. The page scrolls sideways to the control panel until that fits too. */
 const MIN_WIDE_WINDOW_WIDTH = 900;
 
 /** On a wide window, frames the app beside the home screen and the control panel. */

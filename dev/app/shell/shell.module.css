@@ -1,11 +1,11 @@
 .page {
   display: flex;
   flex: 1;
-  flex-wrap: wrap;
-  place-content: safe center;
-  gap: 24px clamp(20px, 2.4vw, 48px);
+  justify-content: safe center;
+  align-items: safe center;
+  gap: clamp(20px, 2.4vw, 48px);
   padding: 20px 16px;
-  overflow-y: auto;
+  overflow: auto;
   color: var(--ink);
   font-family: Inter-Medium, system-ui, sans-serif;
   background:
@@ -18,6 +18,7 @@
   position: relative;
   box-sizing: border-box;
   display: flex;
+  flex: none;
   width: 410px;
   height: var(--column-height);
   padding: 10px;
@@ -70,7 +71,7 @@
 }
 
 .app {
-  border-radius: 18px 18px 0 0;
+  border-radius: 18px 18px 42px 42px;
   overflow: clip;
 }
 

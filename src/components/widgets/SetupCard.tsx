@@ -1,22 +1,24 @@
-import type { WidgetData, WidgetSetup } from '@tickpane/core';
+import type { WidgetSetup } from '@tickpane/core';
 import HousePlus from 'lucide-react-native/icons/house-plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
 
-import { AppText, Button, Card, IconButton, IconDisc, Touchable } from '@/components/ui';
+import { AppText, Button, Card, IconButton, IconDisc } from '@/components/ui';
+import type { WidgetPreviewData } from '@/hooks/useWidgetPreviewData';
 import { getText } from '@/i18n';
 import { showToast } from '@/stores/toast';
 import { deleteWidgetSetup, restoreWidgetSetups } from '@/stores/widgetSetups';
 import { useTheme } from '@/theme';
 
 import { getPlacementText, getSetupName } from './setupText';
+import { TouchOverlay } from './TouchOverlay';
 import { Wallpaper } from './Wallpaper';
 import { WidgetPreview } from './WidgetPreview';
 
 interface SetupCardProps {
   readonly setup: WidgetSetup;
-  readonly data: WidgetData;
+  readonly data: WidgetPreviewData;
   readonly onEdit: () => void;
   readonly onPlace: () => void;
 }
@@ -40,7 +42,7 @@ export function SetupCard({ setup, data, onEdit, onPlace }: SetupCardProps) {
 
   return (
     <Card className="overflow-hidden rounded-3xl p-0">
-      <Touchable label={`${getText('widgets.edit', { name })}, ${caption}`} onPress={onEdit}>
+      <View>
         <View style={tw('px-3 py-4')}>
           <Wallpaper scheme={scheme} />
           <WidgetPreview draft={setup} data={data} />
@@ -54,7 +56,8 @@ export function SetupCard({ setup, data, onEdit, onPlace }: SetupCardProps) {
           </View>
           <IconDisc icon={SlidersHorizontal} size={36} />
         </View>
-      </Touchable>
+        <TouchOverlay label={getText('widgets.edit', { name })} onPress={onEdit} />
+      </View>
       {/* Only the launcher can remove a placed widget, which then deletes its setup. */}
       {setup.widgetId === null && (
         <View style={tw('flex-row items-center justify-between border-t border-line pl-1 pr-2')}>

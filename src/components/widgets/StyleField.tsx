@@ -1,12 +1,13 @@
 import { buildPalettes, STYLE_TOKENS, WIDGET_STYLES, type WidgetStyle } from '@tickpane/core';
 import { Text, View } from 'react-native';
 
-import { AppText, Touchable } from '@/components/ui';
+import { AppText } from '@/components/ui';
 import { getText } from '@/i18n';
 import { useSettingsStore } from '@/stores/settings';
 import { useTheme } from '@/theme';
 
 import { OptionField } from './OptionField';
+import { TouchOverlay } from './TouchOverlay';
 
 const SAMPLE_FONT_SIZE = 22;
 
@@ -22,25 +23,26 @@ export function StyleField({ label, value, onChange }: StyleFieldProps) {
     <OptionField label={label}>
       <View role="radiogroup" aria-label={label} style={tw('-mx-1 flex-row gap-0.5')}>
         {WIDGET_STYLES.map((style) => (
-          <Touchable
-            key={style}
-            role="radio"
-            aria-checked={style === value}
-            label={getText(`configure.style.${style}`)}
-            onPress={() => onChange(style)}
-            className="flex-1 gap-1"
-          >
-            <StyleSwatch widgetStyle={style} isSelected={style === value} />
-            <AppText
-              variant="caption"
-              weight="semibold"
-              color={style === value ? 'accent' : 'secondary'}
-              maxFontSizeMultiplier={1.3}
-              className="text-center"
-            >
-              {getText(`configure.style.${style}`)}
-            </AppText>
-          </Touchable>
+          <View key={style} style={tw('flex-1')}>
+            <View aria-hidden style={tw('gap-1')}>
+              <StyleSwatch widgetStyle={style} isSelected={style === value} />
+              <AppText
+                variant="caption"
+                weight="semibold"
+                color={style === value ? 'accent' : 'secondary'}
+                maxFontSizeMultiplier={1.3}
+                className="text-center"
+              >
+                {getText(`configure.style.${style}`)}
+              </AppText>
+            </View>
+            <TouchOverlay
+              role="radio"
+              aria-checked={style === value}
+              label={getText(`configure.style.${style}`)}
+              onPress={() => onChange(style)}
+            />
+          </View>
         ))}
       </View>
     </OptionField>

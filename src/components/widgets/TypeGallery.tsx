@@ -4,19 +4,20 @@ import {
   WIDGET_CATALOG,
   WIDGET_DIMENSIONS,
   WIDGET_TYPES,
-  type WidgetData,
   type WidgetStyle,
   type WidgetType,
 } from '@tickpane/core';
 import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
 
-import { AppText, Badge, Icon, Touchable } from '@/components/ui';
+import { AppText, Badge, Icon } from '@/components/ui';
+import type { WidgetPreviewData } from '@/hooks/useWidgetPreviewData';
 import { getText } from '@/i18n';
 import { useTier } from '@/stores/session';
 import type { WidgetDraft } from '@/stores/widgetSetups';
 import { useTheme } from '@/theme';
 
+import { TouchOverlay } from './TouchOverlay';
 import { Wallpaper } from './Wallpaper';
 import { WidgetPreview } from './WidgetPreview';
 import { isWidgetTypeLocked, WIDGET_ICONS } from './widgetTypes';
@@ -25,7 +26,7 @@ const COLUMN_COUNT = 2;
 
 interface TypeGalleryProps {
   readonly drafts: readonly WidgetDraft[];
-  readonly data: WidgetData;
+  readonly data: WidgetPreviewData;
   readonly onSelect: (draft: WidgetDraft) => void;
 }
 
@@ -58,21 +59,28 @@ interface TypeTileProps extends Omit<TypeGalleryProps, 'drafts'> {
 }
 
 function TypeTile({ draft, data, onSelect }: TypeTileProps) {
+  const { tw } = useTheme();
   const { title, description, defaultSize } = WIDGET_CATALOG[draft.type];
   const isLocked = isWidgetTypeLocked(draft.type, useTier());
   return (
-    <Touchable
-      label={getText(isLocked ? 'widgets.needsLive' : 'widgets.setUp', { title })}
-      accessibilityHint={description}
-      onPress={() => onSelect({ ...draft, size: defaultSize })}
-      className="flex-1 items-center gap-1.5"
-      pressedClassName="scale-[0.97]"
-    >
-      {isLocked ? <LockedPreview type={draft.type} /> : <WidgetPreview draft={draft} data={data} />}
-      <AppText variant="small" weight="semibold" className="text-center">
-        {title}
-      </AppText>
-    </Touchable>
+    <View style={tw('flex-1')}>
+      <View aria-hidden style={tw('items-center gap-1.5')}>
+        {isLocked ? (
+          <LockedPreview type={draft.type} />
+        ) : (
+          <WidgetPreview draft={draft} data={data} />
+        )}
+        <AppText variant="small" weight="semibold" className="text-center">
+          {title}
+        </AppText>
+      </View>
+      <TouchOverlay
+        label={getText(isLocked ? 'widgets.needsLive' : 'widgets.setUp', { title })}
+        accessibilityHint={description}
+        onPress={() => onSelect({ ...draft, size: defaultSize })}
+        className="-inset-1.5 rounded-3xl"
+      />
+    </View>
   );
 }
 

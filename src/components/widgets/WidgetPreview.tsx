@@ -1,25 +1,24 @@
-import { buildWidgetTree, WIDGET_DIMENSIONS, type WidgetData } from '@tickpane/core';
+import { buildWidgetTree, WIDGET_DIMENSIONS } from '@tickpane/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import type { WidgetPreviewData } from '@/hooks/useWidgetPreviewData';
 import { getServices } from '@/services/registry';
-import { useTimeContext } from '@/stores/currentTime';
 import type { WidgetDraft } from '@/stores/widgetSetups';
 import { useTheme } from '@/theme';
 import { WidgetView } from '@/widgets/preview/WidgetView';
 
 interface WidgetPreviewProps {
   readonly draft: WidgetDraft;
-  readonly data: WidgetData;
+  readonly data: WidgetPreviewData;
   readonly maxHeight?: number;
 }
 
 /** The widget as the home screen draws it, scaled down if it exceeds the available space. */
 export function WidgetPreview({ draft, data, maxHeight = Infinity }: WidgetPreviewProps) {
   const { tw } = useTheme();
-  const time = useTimeContext();
   const [maxWidth, setMaxWidth] = useState(0);
-  const tree = buildWidgetTree(draft, data, WIDGET_DIMENSIONS[draft.size], time);
+  const tree = buildWidgetTree(draft, data, WIDGET_DIMENSIONS[draft.size], data.time);
   const scale = Math.min(1, (maxWidth || tree.width) / tree.width, maxHeight / tree.height);
   const hasSystemBacking = !getServices().widgetHost.showsWallpaper;
 

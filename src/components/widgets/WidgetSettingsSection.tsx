@@ -1,9 +1,9 @@
-import { CHANGE_COLOR_SCHEMES, REFRESH_MINUTES, type RefreshMinutes } from '@tickpane/core';
+import { CHANGE_COLOR_SCHEMES, REFRESH_MINUTES } from '@tickpane/core';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { View } from 'react-native';
 
-import { AppText, Badge, RowGroup, Section, type Choice } from '@/components/ui';
+import { AppText, Badge, RowGroup, Section } from '@/components/ui';
 import { getText } from '@/i18n';
 import { updateSettings, useSettingsStore } from '@/stores/settings';
 import { useTheme } from '@/theme';
@@ -11,6 +11,10 @@ import { useTheme } from '@/theme';
 import { SegmentedField } from './OptionField';
 import { StyleField } from './StyleField';
 
+const REFRESH_CHOICES = REFRESH_MINUTES.map((minutes) => ({
+  value: minutes,
+  label: getText(`widgetSettings.refresh.${minutes === 0 ? 'off' : 'minutes'}`, { minutes }),
+}));
 const CHANGE_COLOR_CHOICES = CHANGE_COLOR_SCHEMES.map((value) => ({
   value,
   label: getText(`widgetSettings.changeColors.${value}`),
@@ -30,7 +34,7 @@ export function WidgetSettingsSection() {
                 ? 'widgetSettings.refresh.offHint'
                 : 'widgetSettings.refresh.onHint',
             )}
-            choices={REFRESH_MINUTES.map(buildRefreshChoice)}
+            choices={REFRESH_CHOICES}
             value={refreshMinutes}
             onChange={(value) => updateSettings({ refreshMinutes: value })}
           />
@@ -60,13 +64,4 @@ export function WidgetSettingsSection() {
       </RowGroup>
     </Section>
   );
-}
-
-function buildRefreshChoice(minutes: RefreshMinutes): Choice<RefreshMinutes> {
-  if (minutes === 0) return { value: minutes, label: getText('widgetSettings.refresh.off') };
-  return {
-    value: minutes,
-    label: getText('widgetSettings.refresh.minutes', { minutes }),
-    spokenLabel: getText('widgetSettings.refresh.spokenMinutes', { minutes }),
-  };
 }

@@ -1,7 +1,7 @@
 import { WIDGET_STYLES, type WidgetSetup, type WidgetStyle } from '@tickpane/core';
 import { useIsFocused } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { TabScreen } from '@/components/shell/Screen';
 import { Button, Card, IconButton, Section, SegmentedControl, Sheet } from '@/components/ui';
@@ -24,7 +24,8 @@ const STYLE_CHOICES = WIDGET_STYLES.map((value) => ({
 
 export function WidgetsScreen() {
   const isFocused = useIsFocused();
-  const setups = useWidgetSetupsStore((state) => state.setups);
+  // Deferred, so that a save closes the sheet and reaches the home screen before its card redraws.
+  const setups = useDeferredValue(useWidgetSetupsStore((state) => state.setups));
   const defaultStyle = useSettingsStore((settings) => settings.defaultStyle);
   const [chosenStyle, setChosenStyle] = useState<WidgetStyle>();
   const [setupToPlace, setSetupToPlace] = useState<WidgetSetup | null>(null);

@@ -4,7 +4,12 @@ import { useState } from 'react';
 
 import { openPlans } from '@/lib/navigation';
 import { getTier } from '@/stores/session';
-import { createWidgetDraft, getWidgetSetups, type WidgetDraft } from '@/stores/widgetSetups';
+import {
+  createWidgetDraft,
+  getWidgetSetups,
+  useWidgetSetupsStore,
+  type WidgetDraft,
+} from '@/stores/widgetSetups';
 
 import { isWidgetTypeLocked } from './widgetTypes';
 
@@ -31,6 +36,11 @@ interface SetupEditorState {
 export function useSetupEditor(): SetupEditorState {
   const [target, setTarget] = useState<EditorTarget | null>(null);
   const { type, setupNumber } = useLocalSearchParams<ConfigureLinkParams>();
+  // Removing a widget from the home screen deletes its setup, even while the sheet is open.
+  const isSetupDeleted = useWidgetSetupsStore(
+    ({ setups }) =>
+      target?.setup !== undefined && !setups.some(({ id }) => id === target.setup?.id),
+  );
 
   function openEditor(nextTarget: EditorTarget): void {
     if (isWidgetTypeLocked(nextTarget.draft.type, getTier())) openPlans();
@@ -45,7 +55,7 @@ export function useSetupEditor(): SetupEditorState {
     openEditor(linkedTarget);
   });
 
-  return { target, openEditor, closeEditor: () => setTarget(null) };
+  return { target: isSetupDeleted ? null : target, openEditor, closeEditor: () => setTarget(null) };
 }
 
 /** The linked setup, or a new one with the linked number. Null when `params.type` is not a type. */

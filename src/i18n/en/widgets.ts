@@ -71,7 +71,6 @@ export const widgetsText = {
   'widgetSettings.refresh': 'Background refresh',
   'widgetSettings.refresh.off': 'Off',
   'widgetSettings.refresh.minutes': '{minutes} min',
-  'widgetSettings.refresh.spokenMinutes': '{minutes} minutes',
   'widgetSettings.refresh.onHint':
     'Your phone may wait longer to save battery. Every widget shows the time of its prices.',
   'widgetSettings.refresh.offHint': 'Widgets update when you open Tickpane.',

@@ -22,7 +22,8 @@ jest.mock('@/lib/refresh/refreshAll');
 
 const NEXT_CHANGE_INSTANT = '2027-01-07T14:30:00.000Z';
 
-const app = setUpTestApp();
+setUpTestApp();
+
 const watchlist = buildWatchlist('Tech', ['AAPL']);
 let stopForegroundRefresh;
 

@@ -1,10 +1,11 @@
-import { WIDGET_DIMENSIONS, WIDGET_SIZES, type WidgetData, type WidgetSize } from '@tickpane/core';
+import { WIDGET_DIMENSIONS, WIDGET_SIZES, type WidgetSize } from '@tickpane/core';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton, SegmentedControl } from '@/components/ui';
+import type { WidgetPreviewData } from '@/hooks/useWidgetPreviewData';
 import { getText } from '@/i18n';
 import type { WidgetDraft } from '@/stores/widgetSetups';
 import { useTheme } from '@/theme';
@@ -18,7 +19,7 @@ const MIN_PREVIEW_HEIGHT = WIDGET_DIMENSIONS.small.height * 0.7;
 
 interface DraftPreviewProps {
   readonly draft: WidgetDraft;
-  readonly data: WidgetData;
+  readonly data: WidgetPreviewData;
   readonly onSizeChange: (size: WidgetSize) => void;
 }
 
