@@ -110,7 +110,7 @@ function arrangeInline(
 ): StackNode {
   // Inline text cannot be dimmed, so a stale price gives its time in place of its change.
   const ending =
-    ticker?.isStale && ticker.asOf ? `at ${formatTimestamp(ticker.asOf.instant, time)}` : detail;
+    ticker?.isStale && ticker.asOf ? `· ${formatTimestamp(ticker.asOf.instant, time)}` : detail;
   const text =
     ticker || !detail ? [title, value, ending].filter(Boolean).join(' ') : `${value} · ${detail}`;
   return createRow([createNumber(style, text, { role: 'title', size: 15, maxWidth: area.width })]);

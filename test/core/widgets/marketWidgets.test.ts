@@ -108,7 +108,7 @@ describe('lock screen', () => {
 
   test('gives the time of a stale inline price, which cannot be dimmed', () => {
     expect(buildLockScreenTexts('singleStock', 'inline', '2027-01-06T18:00:00Z')).toEqual([
-      'AAPL 244.60 at 11:00 AM',
+      'AAPL 244.60 · 11:00 AM',
     ]);
   });
 });

@@ -9,14 +9,20 @@ type Lengths = Partial<Record<(typeof LENGTH_KEYS)[number], number>> & {
 
 /** Multiplies every length by `factor`, rounding down to 0.1 point so that sums still fit. */
 export function scaleNode<Node extends WidgetNode>(node: Node, factor: number): Node {
-  const scaleLength = (length: number): number => Math.floor(length * factor * 10 + 1e-6) / 10;
-  const source: Lengths = node;
-  const scaled: Lengths = {};
+  const copy = { ...node };
+  const lengths: Lengths = copy;
   for (const key of LENGTH_KEYS) {
-    const length = source[key];
-    if (length !== undefined) scaled[key] = scaleLength(length);
+    const length = lengths[key];
+    if (length !== undefined) lengths[key] = scaleLength(length, factor);
   }
-  if (source.padding) scaled.padding = source.padding.map(scaleLength);
-  if (source.children) scaled.children = source.children.map((child) => scaleNode(child, factor));
-  return { ...node, ...scaled };
+  if (lengths.padding)
+    lengths.padding = lengths.padding.map((length) => scaleLength(length, factor));
+  if (lengths.children)
+    lengths.children = lengths.children.map((child) => scaleNode(child, factor));
+  return copy;
+}
+
+function scaleLength(length: number, factor: number): number {
+  // The epsilon keeps a product such as 11.399999 from rounding down to 11.3.
+  return Math.floor(length * factor * 10 + 1e-6) / 10;
 }

@@ -1,3 +1,4 @@
+import { shortenCompanyName } from '../../format/companyNames';
 import { formatMonthDay } from '../../format/dates';
 import { formatPercent } from '../../format/numbers';
 import type { Portfolio } from '../../portfolio';
@@ -75,8 +76,9 @@ function getLargestHoldings(context: LayoutContext, portfolio: Portfolio): Ticke
   const rowCount = Math.floor((context.area.height * HOLDINGS_SHARE) / HOLDING_ROW_HEIGHT);
   return portfolio.allocation.slice(0, rowCount).map((entry) => ({
     title: entry.symbol,
-    name:
-      entry.percent === null ? entry.name : `${formatPercent(entry.percent, 1)} · ${entry.name}`,
+    name: [entry.percent && formatPercent(entry.percent, 1), shortenCompanyName(entry.name)]
+      .filter(Boolean)
+      .join(' · '),
     value: formatAmount(context, entry.marketValue),
     changePct: entry.dayGainPct,
     isStale: isPortfolioStale(context, portfolio),

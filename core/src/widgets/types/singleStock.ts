@@ -1,6 +1,7 @@
 import { computeChangePercent, type Decimal } from '../../decimal';
 import { formatPrice, formatPriceChange } from '../../format/numbers';
-import { buildSparkline, type ChartRange, type Quote } from '../../market';
+import { buildSparkline, type BarSeries, type ChartRange, type Quote } from '../../market';
+import { DAY_MS } from '../../time';
 import type { LayoutContext, WidgetContent } from '../layout/context';
 import { createBox, createColumn, createRow, SPACER, type Child } from '../layout/nodes';
 import { createNumber, createText } from '../layout/text';
@@ -17,11 +18,14 @@ import type { TextNode } from '../tree';
 
 const MAX_CHART_POINT_COUNT = 60;
 
+/** Bars that end longer before the quote would misstate their range's change. */
+const MAX_LAG_DAYS = { '5D': 4, '1M': 5, '6M': 10, '1Y': 10, '5Y': 35 };
+
 interface RangeChange {
   readonly ticker: Ticker;
   /** The price that the change is measured from. */
   readonly base: Decimal | null;
-  /** Absent for 1D, which is also shown until the chosen range's bars are cached. */
+  /** Absent for 1D, which is also shown while the chosen range has no current bars. */
   readonly range?: ChartRange;
 }
 
@@ -53,13 +57,20 @@ function getRangeChange(context: LayoutContext, quote: Quote): RangeChange {
     (bars) => bars.symbol === quote.symbol && bars.range === range,
   );
   const firstBar = series?.bars[0];
-  if (range === '1D' || !firstBar) return { ticker, base: quote.prevClose };
+  if (range === '1D' || !firstBar || getLagMs(series, quote) > MAX_LAG_DAYS[range] * DAY_MS) {
+    return { ticker, base: quote.prevClose };
+  }
 
   const base = series.prevClose ?? firstBar.o;
   const closes = [...series.bars.map(({ c }) => Number(c)), Number(quote.last)];
   const sparkline = buildSparkline(closes, Number(base), MAX_CHART_POINT_COUNT);
   const changePct = computeChangePercent(quote.last, base);
   return { ticker: { ...ticker, sparkline, changePct }, base, range };
+}
+
+function getLagMs({ bars }: BarSeries, quote: Quote): number {
+  const lastBar = bars[bars.length - 1];
+  return lastBar ? Date.parse(quote.asOf) - Date.parse(lastBar.t) : Infinity;
 }
 
 function createDetails(context: LayoutContext, quote: Quote): Child[] {
