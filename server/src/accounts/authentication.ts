@@ -106,23 +106,18 @@ export async function requireAccount(
   return user;
 }
 
-/** Accepts an account whose tier includes `feature`. */
+/** Accepts an account whose tier includes `feature`. Throws 403 `tier_required` below that tier. */
 export async function requireFeature(
   context: ServerContext,
   request: AuthenticatedRequest,
   feature: PaidFeature,
 ): Promise<SessionUser> {
   const user = await requireUser(context, request);
-  assertFeature(user, feature);
-  return user;
-}
-
-/** Throws 403 `tier_required` below the tier, and 409 `sign_in_required` for a paying guest. */
-export function assertFeature(user: SessionUser, feature: PaidFeature): void {
   if (!hasFeature(user.tier, feature)) {
     throw new HttpError(403, 'tier_required', 'This feature needs a higher plan.');
   }
   assertAccount(user);
+  return user;
 }
 
 function assertAccount(user: SessionUser): asserts user is AccountUser {

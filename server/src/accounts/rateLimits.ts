@@ -6,7 +6,7 @@ import { runInTransaction, type Queryable } from '../database/pool';
 import { HttpError } from '../http/errors';
 import { hashSecret } from './secrets';
 
-export interface RateLimit {
+interface RateLimit {
   readonly key: string;
   readonly maxRequests: number;
   readonly windowMs: number;

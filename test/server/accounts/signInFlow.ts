@@ -4,7 +4,7 @@ import { toTestSession } from '../support/sessions';
 
 const CODE_VERIFIER = 'v'.repeat(128);
 
-export const AUTHORIZATION_REQUEST = {
+const AUTHORIZATION_REQUEST = {
   response_type: 'code',
   client_id: 'tickpane',
   redirect_uri: 'tickpane://signed-in',
