@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big, type BigSource } from 'big.js';
 import * as v from 'valibot';
 
 /** A decimal number in plain notation. Prices and amounts are never stored or sent as floats. */
@@ -11,12 +11,12 @@ export const DecimalSchema = v.pipe(
 );
 
 /** Rounds half away from zero to exactly `decimalPlaces`, and never returns negative zero. */
-export function roundDecimal(value: Big.BigSource, decimalPlaces: number): Decimal {
+export function roundDecimal(value: BigSource, decimalPlaces: number): Decimal {
   const rounded = new Big(value).round(decimalPlaces, Big.roundHalfUp);
   return (rounded.eq(0) ? rounded.abs() : rounded).toFixed(decimalPlaces);
 }
 
-export function sumDecimals(values: readonly Big.BigSource[]): Big {
+export function sumDecimals(values: readonly BigSource[]): Big {
   return values.reduce<Big>((sum, value) => sum.plus(value), new Big(0));
 }
 

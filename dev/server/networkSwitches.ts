@@ -24,12 +24,12 @@ export function registerNetworkSwitches(control: App, api: App): void {
   );
 
   api.addHook('onRequest', async (request, reply) => {
-    if (switches.offline) {
+    if (switches.latencyMs > 0) await sleep(switches.latencyMs);
+    if (switches.offline || request.socket.destroyed) {
       reply.hijack();
       request.socket.destroy();
       return;
     }
-    if (switches.latencyMs > 0) await sleep(switches.latencyMs);
     if (switches.forbidden && PAID_ROUTE_PATTERN.test(request.url)) {
       throw new HttpError(403, 'tier_required', 'This feature needs a higher plan.');
     }

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 import * as v from 'valibot';
 
 import type { Decimal } from '../decimal';

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big, type BigSource } from 'big.js';
 
 import { roundDecimal, type Decimal } from '../decimal';
 
@@ -32,14 +32,14 @@ export function isPence(currency: string | null): boolean {
 }
 
 /** Fixed decimals with thousands separators and a typographic minus: `−1,234.50`. */
-export function formatNumber(value: Big.BigSource, decimalPlaces: number): string {
+export function formatNumber(value: BigSource, decimalPlaces: number): string {
   const [whole = '', fraction] = roundDecimal(value, decimalPlaces).split('.');
   const groupedWhole = whole.replace(/\B(?=(\d{3})+$)/g, ',').replace('-', MINUS_SIGN);
   return fraction ? `${groupedWhole}.${fraction}` : groupedWhole;
 }
 
 /** Two decimals; four for a currency pair; up to four significant digits below 1. */
-export function getPriceDecimals(price: Big.BigSource, symbol: string): number {
+export function getPriceDecimals(price: BigSource, symbol: string): number {
   const magnitude = new Big(price).abs();
   const minDecimals = symbol.endsWith('=X') && magnitude.lt(100) ? 4 : 2;
   if (magnitude.gte(1)) return minDecimals;

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import { matchNumber, type ParsedNumber } from './numbers';
 import { buildPhraseTable, matchPhrase, type Match, type Token } from './tokens';

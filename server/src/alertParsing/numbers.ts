@@ -1,5 +1,5 @@
 import { parseThreshold } from '@tickpane/core';
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import type { Match, Token } from './tokens';
 

@@ -1,5 +1,5 @@
 import { AlertRuleSchema, isPence, type AlertRule, type Quote } from '@tickpane/core';
-import Big from 'big.js';
+import { Big, type BigSource } from 'big.js';
 import * as v from 'valibot';
 
 import type { Amount } from './amounts';
@@ -73,7 +73,7 @@ function inferTrend(level: Big, last: Big): Trend | null {
   return level.lt(last) && isNearPrice(level, last) ? 'down' : null;
 }
 
-function isNearPrice(level: Big, last: Big.BigSource): boolean {
+function isNearPrice(level: Big, last: BigSource): boolean {
   return level.times(MAX_NEARBY_RATIO).gt(last) && level.div(MAX_NEARBY_RATIO).lt(last);
 }
 

@@ -8,7 +8,7 @@ import {
   type Decimal,
   type Portfolio,
 } from '@tickpane/core';
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import { sanitizeText } from './prose';
 

@@ -8,7 +8,7 @@ import {
   type Direction,
   type Portfolio,
 } from '@tickpane/core';
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import { getHoldingName, type Contribution } from './attribution';
 import type { Draft, Passage } from './draft';

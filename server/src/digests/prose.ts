@@ -1,5 +1,5 @@
 import { formatPercent, getDirection, type Decimal } from '@tickpane/core';
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { DateTime } from 'luxon';
 
 import type { SessionMoment } from './schedule';

@@ -1,5 +1,5 @@
 import { SECOND_MS, type Decimal } from '@tickpane/core';
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { IANAZone } from 'luxon';
 import * as v from 'valibot';
 
