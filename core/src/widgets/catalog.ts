@@ -36,9 +36,9 @@ export const WIDGET_DIMENSIONS: Record<WidgetSize, WidgetDimensions> = {
 };
 
 /** What a setup's `sourceRef` holds: a symbol, a watchlist id or an index set id. */
-export type WidgetSourceKind = 'symbol' | 'watchlist' | 'indexSet';
+type WidgetSourceKind = 'symbol' | 'watchlist' | 'indexSet';
 
-export interface WidgetDefinition {
+interface WidgetDefinition {
   readonly title: string;
   readonly description: string;
   /** Permanent: both systems remove placed widgets when their native name changes. */

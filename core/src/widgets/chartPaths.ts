@@ -5,7 +5,7 @@ export const CHART_BASELINE_WIDTH = 0.75;
 export const CHART_BASELINE_DASH = [1.5, 3];
 
 /** The attributes of an SVG path. Strokes have round joins. */
-export interface ChartPath {
+interface ChartPath {
   readonly d: string;
   readonly fill: string;
   readonly fillOpacity?: number;

@@ -9,7 +9,6 @@ export const WIDGET_OPACITY_STEP = 5;
 
 /** `auto` follows the style and the system appearance. `light` and `dark` name the text. */
 export const WIDGET_TEXT_COLORS = ['auto', 'light', 'dark'] as const;
-export type WidgetTextColor = (typeof WIDGET_TEXT_COLORS)[number];
 
 export const WIDGET_SORT_ORDERS = ['list', 'gainers', 'losers', 'symbol'] as const;
 export type WidgetSortOrder = (typeof WIDGET_SORT_ORDERS)[number];

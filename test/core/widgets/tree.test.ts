@@ -6,7 +6,7 @@ import {
   WIDGET_TYPES,
 } from '@tickpane/core';
 import { measureHeight } from '@tickpane/core/widgets/layout/nodes';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { SCENARIOS } from '../../../dev/app/gallery/scenarios';

@@ -10,11 +10,14 @@ const FIRST_WIDE_CODE_POINT = 0x1100;
 const UNMEASURED_WIDTH = 75;
 const UNMEASURED_WIDE_WIDTH = 125;
 
-const CHARACTER_INDEXES = new Map(
-  [...MEASURED_CHARACTERS].map((character, index) => [character, index]),
+const WIDTHS_BY_FONT = new Map(
+  Object.entries(GLYPH_WIDTHS).map(([font, widths]) => [
+    font,
+    new Map(widths.split(' ').map((width, index) => [MEASURED_CHARACTERS[index], Number(width)])),
+  ]),
 );
 
-export interface SizedFont {
+interface SizedFont {
   readonly font: WidgetFont;
   readonly size: number;
 }
@@ -68,7 +71,7 @@ function takeFittingWords(text: string, font: SizedFont, maxWidth: number): stri
 }
 
 function getGlyphWidth(character: string, font: WidgetFont): number {
-  const index = CHARACTER_INDEXES.get(character);
-  if (index !== undefined) return GLYPH_WIDTHS[font][index] ?? UNMEASURED_WIDTH;
+  const width = WIDTHS_BY_FONT.get(font)?.get(character);
+  if (width !== undefined) return width;
   return character.charCodeAt(0) < FIRST_WIDE_CODE_POINT ? UNMEASURED_WIDTH : UNMEASURED_WIDE_WIDTH;
 }

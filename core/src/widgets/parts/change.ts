@@ -47,21 +47,25 @@ export function createChangeBadge(
   change: Change,
   size: number,
 ): StackNode | TextNode {
-  const text = createChangeText(style, change, { size, align: 'end' });
-  if (style.change !== 'pill' || change.changePct === null) return text;
+  if (style.change !== 'pill' || change.changePct === null) {
+    return createChangeText(style, change, { size, align: 'end' });
+  }
 
-  const isColored = text.color !== 'muted';
-  const label = {
-    ...text,
-    color: isColored ? 'onFill' : 'muted',
+  const color = getChangeColor(change);
+  const isMuted = color === 'muted';
+  const label = createNumber(style, formatSignedPercent(change.changePct), {
+    role: 'change',
+    size,
+    color: isMuted ? 'muted' : 'onFill',
     align: 'center',
     grow: true,
-  } as const;
-  const pill = createRow([label], {
+  });
+  const padding = Math.round(size * 0.36);
+  return createRow([label], {
+    width: measureWidth(label) + 2 * padding,
     height: Math.round(size * 1.62),
-    padding: [0, Math.round(size * 0.36)],
-    fill: isColored ? text.color : 'panel',
+    padding: [0, padding],
+    fill: isMuted ? 'panel' : color,
     radius: size * 0.46,
   });
-  return { ...pill, width: measureWidth(pill) };
 }

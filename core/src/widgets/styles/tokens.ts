@@ -5,7 +5,7 @@ import type { ChartNode, WidgetColor } from '../tree';
 export type TextRole =
   'title' | 'symbol' | 'display' | 'price' | 'change' | 'headline' | 'body' | 'caption';
 
-export interface Typeface {
+interface Typeface {
   readonly font: WidgetFont;
   /** Multiplies a layout's nominal size, so that every font looks equally large. */
   readonly scale: number;

@@ -6,14 +6,7 @@ import {
   type Digest,
 } from '../../digests';
 import type { LayoutContext, WidgetContent } from '../layout/context';
-import {
-  createBox,
-  createColumn,
-  createRow,
-  measureHeight,
-  SPACER,
-  type Child,
-} from '../layout/nodes';
+import { createBox, createColumn, measureHeight, SPACER, type Child } from '../layout/nodes';
 import { createParagraph, createText } from '../layout/text';
 import { buildLink } from '../links';
 import { createChangeText } from '../parts/change';
