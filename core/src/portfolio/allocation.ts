@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import { sumDecimals, type Decimal } from '../decimal';
 import { formatDate } from '../format/dates';

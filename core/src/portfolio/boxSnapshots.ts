@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import type { Decimal } from '../decimal';
 import type { IsoDate } from '../time';
@@ -10,7 +10,7 @@ import type { MarketPrices, SyncedAccount } from './types';
 const MIN_COST_TO_PAYOFF = 0.5;
 const MAX_COST_TO_PAYOFF = 1.05;
 
-export interface BoxSnapshot {
+interface BoxSnapshot {
   readonly groupId: string;
   readonly value: Decimal;
   /** The money moved from cash into the box. It is a flow for a portfolio that excludes the box. */

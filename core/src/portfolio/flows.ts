@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import type { Decimal } from '../decimal';
 import { isPossibleSplit } from '../market/splits';
@@ -33,7 +33,7 @@ export interface FlowEstimate {
   readonly estimatedFlow: Decimal;
 }
 
-export interface ResolvedFlow {
+interface ResolvedFlow {
   readonly date: IsoDate;
   readonly flow: Decimal;
   readonly isEstimated: boolean;

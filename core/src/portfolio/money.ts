@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big, type BigSource } from 'big.js';
 
 import { roundDecimal, sumDecimals, type Decimal } from '../decimal';
 import { isPence } from '../format/numbers';
@@ -11,11 +11,11 @@ export type ExchangeRates = Readonly<Record<string, Decimal>>;
 const TwoPlaceBig = Object.assign(Big(), { DP: 2 });
 
 /** Rounds half away from zero to two decimals. */
-export function divideAmount(dividend: Big, divisor: Big.BigSource): Decimal {
+export function divideAmount(dividend: Big, divisor: BigSource): Decimal {
   return roundMoney(new TwoPlaceBig(dividend).div(divisor));
 }
 
-export function roundMoney(amount: Big.BigSource): Decimal {
+export function roundMoney(amount: BigSource): Decimal {
   return roundDecimal(amount, 2);
 }
 
@@ -27,7 +27,7 @@ export function toMajorUnit(money: Money): Money {
 
 /** Rounds to cents. Returns null when `amount` is null or either rate is unknown. */
 export function convertAmount(
-  amount: Big.BigSource | null,
+  amount: BigSource | null,
   fromCurrency: string,
   toCurrency: string,
   rates: ExchangeRates,
@@ -77,10 +77,7 @@ export function sumKnownAmounts(amounts: readonly (Decimal | null)[]): Decimal |
  * Splits `amount` in proportion to `weights`, whose sum must not be zero. The shares have two
  * decimals and sum to exactly `amount`: the largest remainders take the leftover hundredths.
  */
-export function apportionAmount(
-  amount: Big.BigSource,
-  weights: readonly Big.BigSource[],
-): Decimal[] {
+export function apportionAmount(amount: BigSource, weights: readonly BigSource[]): Decimal[] {
   const hundredthCount = new Big(amount).times(100).round().toNumber();
   const weightSum = sumDecimals(weights).toNumber();
   const shares = weights.map((weight) => {

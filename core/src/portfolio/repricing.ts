@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import type { Decimal } from '../decimal';
 import { isPossibleSplit } from '../market/splits';

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import { computeChangePercent, roundDecimal, sumDecimals, type Decimal } from '../decimal';
 import type { IsoDate } from '../time';

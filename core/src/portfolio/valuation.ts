@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import { computeAllocation, computeGainPercent, getEntryId, getPositionLabels } from './allocation';
 import { groupItems } from './grouping';

@@ -12,7 +12,7 @@ import { CLIENT_ID, CONSUMER_KEY, type SnapTradeState } from './state';
 
 const SwitchesSchema = v.partial(v.object({ failure: v.boolean(), loginExpired: v.boolean() }));
 
-export interface SnapTradeStandIn extends StandIn {
+interface SnapTradeStandIn extends StandIn {
   readonly state: SnapTradeState;
 }
 

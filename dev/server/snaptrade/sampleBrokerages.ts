@@ -6,7 +6,7 @@ import {
   type IsoDate,
 } from '@tickpane/core';
 import type { ServerContext } from '@tickpane/server/context';
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { DateTime } from 'luxon';
 
 import {

@@ -15,7 +15,7 @@ export interface PortalSession {
   readonly expiresAt: number;
 }
 
-export interface Fault {
+interface Fault {
   readonly status: number;
   readonly headers?: Record<string, string>;
 }

@@ -36,7 +36,7 @@ export interface ReportedActivity extends Activity {
   readonly currency: string | null;
 }
 
-export interface ActivityPage {
+interface ActivityPage {
   readonly activities: readonly ReportedActivity[];
   readonly nextOffset: number | null;
 }

@@ -14,7 +14,7 @@ const ACTIVITY_OVERLAP_DAYS = 30;
 export class LoginExpiredError extends Error {}
 export class AccountsNotReadyError extends Error {}
 
-export interface SyncRequest {
+interface SyncRequest {
   readonly connection: ConnectionRecord;
   readonly credentials: BrokerageCredentials;
   readonly storedAccounts: readonly StoredAccount[];

@@ -6,7 +6,7 @@ import {
   type Decimal,
   type ReportedPosition,
 } from '@tickpane/core';
-import Big from 'big.js';
+import { Big } from 'big.js';
 import * as v from 'valibot';
 
 import type { ReportedAccount, ReportedActivity, ReportedConnection } from './brokerage';

@@ -1,5 +1,5 @@
 import { DecimalSchema, IsoDateSchema, toInstant } from '@tickpane/core';
-import Big from 'big.js';
+import { Big } from 'big.js';
 import * as v from 'valibot';
 
 // The SDK does not validate responses. These schemas cover the fields that the adapter reads.

@@ -140,7 +140,9 @@ function EntryRow({ entry, portfolio, changeField, onPress }: EntryRowProps) {
           className={[CHANGE_COLUMN_CLASSES, 'justify-center']}
         />
       }
-      trailingLabel={`${getText(`portfolio.holdings.${changeField}`)} ${formatSignedPercent(change)}`}
+      trailingLabel={getText(`portfolio.holdings.${changeField}.spoken`, {
+        change: formatSignedPercent(change),
+      })}
       onPress={onPress}
     />
   );

@@ -21,7 +21,7 @@ interface ValueRowProps {
 export function ValueRow(props: ValueRowProps) {
   const { title, caption, value, valueCaption, trailing, trailingLabel, onPress } = props;
   const { tw } = useTheme();
-  const label = buildSpokenLabel(title, caption, value, valueCaption, trailingLabel);
+  const label = buildSpokenLabel(title, value, caption, valueCaption, trailingLabel);
   const content = (
     <>
       <View style={tw('flex-1 gap-0.5')}>

@@ -18,7 +18,7 @@ export interface ChartPoint extends HistoryPoint {
 }
 
 const MAX_POINTS_LABELED_BY_DAY = 45;
-const MAX_POINTS_LABELED_BY_MONTH = 550;
+const MAX_POINTS_LABELED_BY_MONTH = 270;
 
 export function buildChartPoints(history: readonly HistoryPoint[]): ChartPoint[] {
   const returns = computeCumulativeReturns(history);
@@ -37,9 +37,8 @@ export function isLabeledByDay(points: readonly ChartPoint[]): boolean {
 export function listAxisLabels(points: readonly ChartPoint[]): string[] {
   function formatLabel(date: IsoDate): string {
     if (isLabeledByDay(points)) return formatMonthDay(date);
-    const isJanuary = date.slice(5, 7) === '01';
-    const showsYear = isJanuary || points.length > MAX_POINTS_LABELED_BY_MONTH;
-    return showsYear ? date.slice(0, 4) : formatMonth(date);
+    if (points.length <= MAX_POINTS_LABELED_BY_MONTH) return formatMonth(date);
+    return `${formatMonth(date)} ’${date.slice(2, 4)}`;
   }
   return points.map(({ date }) => formatLabel(date));
 }

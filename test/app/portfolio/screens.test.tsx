@@ -82,7 +82,7 @@ describe('the Portfolio tab', () => {
   it('reverses the holdings when the sorted column is pressed again', async () => {
     await renderPortfolio();
     fireEvent.press(screen.getByLabelText('Value, descending'));
-    expect(screen.getAllByLabelText(/, Day [+−]/)[0]).toHaveTextContent(/^NVDA/);
+    expect(screen.getAllByLabelText(/for the day$/)[0]).toHaveTextContent(/^NVDA/);
   });
 
   it('retries a failed sync and removes the notice once it succeeds', async () => {

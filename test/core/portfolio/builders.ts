@@ -10,7 +10,7 @@ import {
 
 import { buildQuote, MARKET_OPEN_INSTANT } from '../../fixtures/market';
 
-export const SESSION_DATE = '2027-01-06';
+const SESSION_DATE = '2027-01-06';
 export const BOX_EXPIRY = '2027-12-17';
 export const BOX_ID = `main_SPX_${BOX_EXPIRY}_100_5000_5100`;
 
