@@ -51,21 +51,22 @@ const ONE: ParsedNumber = { value: new Big(1), isScaleImplied: false };
 /** Matches `[sign] [unit] number [unit]`: `-5%`, `$1,250`, `250p`, `half a percent`, `a dollar`. */
 export function matchAmount(tokens: readonly Token[]): Match<Amount> | null {
   let tokenCount = 0;
-  function consume<Value>(match: Match<Value> | null): Value | null {
+  function consumeMatch<Value>(match: Match<Value> | null): Value | null {
     tokenCount += match?.tokenCount ?? 0;
     return match?.value ?? null;
   }
 
-  const sign = consume(matchPhrase(tokens, SIGNS));
-  const prefix = consume(matchPhrase(tokens.slice(tokenCount), PREFIX_UNITS));
-  const statedNumber = consume(matchNumber(tokens.slice(tokenCount)));
-  const suffix = consume(matchUnitSuffix(tokens.slice(tokenCount)));
+  const sign = consumeMatch(matchPhrase(tokens, SIGNS));
+  const prefix = consumeMatch(matchPhrase(tokens.slice(tokenCount), PREFIX_UNITS));
+  const statedNumber = consumeMatch(matchNumber(tokens.slice(tokenCount)));
+  const suffix = consumeMatch(matchUnitSuffix(tokens.slice(tokenCount)));
   const number = statedNumber ?? (suffix && tokens[0]?.lowercase === 'a' ? ONE : null);
   const isCount = !suffix && COUNTED_NOUNS.includes(tokens[tokenCount]?.lowercase ?? '');
   if (!number || isCount || !areUnitsCompatible(prefix, suffix)) return null;
 
   const unit = suffix ?? prefix;
-  const cents = suffix?.name === 'dollars' ? consume(matchCents(tokens.slice(tokenCount))) : null;
+  const cents =
+    suffix?.name === 'dollars' ? consumeMatch(matchCents(tokens.slice(tokenCount))) : null;
   const value = number.value.div(unit?.isHundredth ? 100 : 1).plus(cents ?? 0);
   return { value: { ...number, value, unit: unit?.name ?? null, sign }, tokenCount };
 }

@@ -100,13 +100,20 @@ function canNameListing(division: Division, termsBefore: readonly Term[]): boole
 function isWrittenAsTicker({ tokensBefore, subject, tokensAfter }: Division): boolean {
   const word = subject[0]?.text ?? '';
   const nextWord = tokensAfter[0]?.lowercase ?? '';
-  const isSentenceUppercase = /^[A-Z]{2,}$/.test(tokensBefore.at(-1)?.text ?? '');
+  const hasPredicate = PREDICATE_PATTERN.test(nextWord);
+  // Uppercase marks a ticker only in contrast to the adjacent words: "WHEN IT", "FAST TRACK".
+  const isInUppercasePhrase =
+    isUppercaseWord(tokensBefore.at(-1)) || (isUppercaseWord(tokensAfter[0]) && !hasPredicate);
   const hasPronounSubject =
     tokensBefore.length === 0 && tokensAfter.some(({ lowercase }) => lowercase === 'it');
-  const isClauseSubject = tokensBefore.length > 0 && PREDICATE_PATTERN.test(nextWord);
+  const isClauseSubject = tokensBefore.length > 0 && hasPredicate;
   if (isClauseSubject && NON_PRONOUN_PATTERN.test(word)) return true;
-  if (!/^[A-Z]{1,5}$/.test(word) || isSentenceUppercase || hasPronounSubject) return false;
+  if (!/^[A-Z]{1,5}$/.test(word) || isInUppercasePhrase || hasPronounSubject) return false;
   return word === 'A' && tokensBefore.length === 0
-    ? PREDICATE_PATTERN.test(nextWord)
+    ? hasPredicate
     : !DETERMINER_PATTERN.test(nextWord);
+}
+
+function isUppercaseWord(token: Token | undefined): boolean {
+  return /^[A-Z]{2,}$/.test(token?.text ?? '');
 }

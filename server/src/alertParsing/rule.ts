@@ -21,21 +21,22 @@ const DOLLAR_CURRENCIES = ['USD', 'CAD', 'AUD', 'NZD', 'HKD', 'SGD'];
 // Each ratio is an amount divided by the current price.
 const MAX_SMALL_CHANGE_RATIO = 0.25;
 const MIN_IMPLIED_LEVEL_RATIO = 0.75;
+const MIN_UNITLESS_LEVEL_RATIO = 0.02;
 const MAX_NEARBY_RATIO = 10;
 
-/** Uses the first of `listings`, unless only a later one trades near the stated level. */
-export function buildRule(condition: Condition, listings: readonly Listing[]): AlertRule | null {
-  const isNearLevel = (candidate: Listing): boolean => {
-    const level = convertToListingUnit(condition.amount, candidate);
-    return level !== null && (!candidate.quote || isNearPrice(level, candidate.quote.last));
-  };
-  const listing = (condition.kind === 'level' && listings.find(isNearLevel)) || listings[0];
-  const target = listing && getTarget(condition, listing);
+/** A listing with no quote counts as near any level in its currency. */
+export function isTradingNearLevel(listing: Listing, { kind, amount }: Condition): boolean {
+  const level = kind === 'level' ? convertToListingUnit(amount, listing) : null;
+  return level !== null && (!listing.quote || isNearPrice(level, listing.quote.last));
+}
+
+export function buildRule(condition: Condition, listing: Listing): AlertRule | null {
+  const target = getTarget(condition, listing);
   if (!target?.trend) return null;
 
   const result = v.safeParse(AlertRuleSchema, {
     type: condition.kind === 'percent' ? 'percent' : 'price',
-    symbol: listing?.symbol,
+    symbol: listing.symbol,
     comparator: target.trend === 'up' ? 'above' : 'below',
     threshold: target.threshold.toFixed(),
   });
@@ -56,6 +57,8 @@ function getTarget({ kind, trend, amount }: Condition, listing: Listing): Target
     kind === 'level' ||
     (kind === 'levelOrChange' && value.gte(last.times(MIN_IMPLIED_LEVEL_RATIO)));
   if (isLevel) {
+    // The number is in another unit: "bitcoin above 100" means 100k, "Ocado below 2.50" pounds.
+    if (!amount.unit && value.lt(last.times(MIN_UNITLESS_LEVEL_RATIO))) return null;
     const level = amount.isScaleImplied
       ? [value, value.div(100)].find((candidate) => isNearPrice(candidate, last))
       : value;
@@ -67,7 +70,7 @@ function getTarget({ kind, trend, amount }: Condition, listing: Listing): Target
   return { trend, threshold: trend === 'up' ? last.plus(value) : last.minus(value) };
 }
 
-/** Null at the current price, and far below it: "bitcoin hits 100" is short for 100k. */
+/** Null at the current price, and far below it: "AAPL at 10" is more likely a time than a level. */
 function inferTrend(level: Big, last: Big): Trend | null {
   if (level.gt(last)) return 'up';
   return level.lt(last) && isNearPrice(level, last) ? 'down' : null;

@@ -1,6 +1,6 @@
 import { parseAlert } from '@tickpane/server/alertParsing/parseAlert';
 
-// Symbol, name, last price and currency. Many of these tickers are also everyday words.
+// Symbol, name, last price, currency and exchange. Many of these tickers are also everyday words.
 const LISTINGS = [
   ['AAPL', 'Apple Inc. - Common Stock', '230'],
   ['APLE', 'Apple Hospitality REIT, Inc.', '12'],
@@ -24,6 +24,7 @@ const LISTINGS = [
   ['DG', 'Dollar General Corporation', '90'],
   ['COF', 'Capital One Financial Corporation', '190'],
   ['UAA', 'Under Armour, Inc.', '7'],
+  ['UA', 'Under Armour, Inc. Class C', '6'],
   ['TTD', 'The Trade Desk, Inc.', '100'],
   ['DESK', 'Office REIT ETF', '40'],
   ['GM', 'General Motors Company', '50'],
@@ -39,6 +40,15 @@ const LISTINGS = [
   ['ON', 'ON Semiconductor Corporation', '60'],
   ['TECH', 'Bio-Techne Corp', '70'],
   ['ANY', 'Sphere 3D Corp.', '1'],
+  ['USA', 'All-Star Equity Fund', '7'],
+  ['TDAY', 'USA TODAY Co., Inc.', '5'],
+  ['TEAM', 'Atlassian Corporation', '250'],
+  ['TISI', 'Team, Inc.', '15'],
+  ['DHI', 'D.R. Horton, Inc.', '150'],
+  ['DHX', 'DHI Group, Inc.', '2'],
+  ['GHC', 'Graham Holdings Company', '950'],
+  ['GHM', 'Graham Corporation', '45'],
+  ['FAST', 'Fastenal Company', '40'],
   ['DOW', 'Dow Inc.', '40'],
   ['BTC', 'Bitcoin Mini Trust ETF', '42'],
   ['SPY', 'SPDR S&P 500 ETF Trust', '600'],
@@ -51,8 +61,16 @@ const LISTINGS = [
   ['EURUSD=X', 'EUR/USD', '1.09'],
   ['OCDO.L', 'Ocado Group plc', '300', 'GBp'],
   ['7203.T', 'Toyota Motor Corporation', '2800', 'JPY'],
+  ['TM', 'Toyota Motor Corporation', '180'],
+  ['TOYOF', 'Toyota Motor Corporation', '18', 'USD', 'OTC'],
   ['M&M.NS', 'Mahindra & Mahindra Limited', '3000', 'INR'],
-].map(([symbol, name, last, currency = 'USD']) => ({ symbol, name, last, currency, exchange: '' }));
+].map(([symbol, name, last, currency = 'USD', exchange = '']) => ({
+  symbol,
+  name,
+  last,
+  currency,
+  exchange,
+}));
 
 export const listingSource = {
   async getQuotes(symbols) {

@@ -70,6 +70,10 @@ const SENTENCES_BY_REASON = {
     'apple > -5%',
     'AAPL falls to 5%',
     'bitcoin hits 100',
+    'bitcoin above 100',
+    'Ocado below 2.50',
+    'S&P below 5.800',
+    'AAPL at 10',
     'AAPL drops',
   ],
   'an impossible threshold': [
@@ -82,10 +86,17 @@ const SENTENCES_BY_REASON = {
     'TSLA above €400',
     'OCDO.L below $3',
   ],
+  'a name that two companies share': [
+    'team drops 5%',
+    'DHI drops 5%',
+    'DHI above 18',
+    'Graham drops 5%',
+  ],
   'no single known listing': [
     'tell me when it hits 600',
     'TELL ME WHEN IT HITS 600',
     'tell me NOW if it drops 5%',
+    'FAST TRACK drops 5%',
     'A 5% drop',
     'A drop below 100',
     'if ALL my shares fall 5%',

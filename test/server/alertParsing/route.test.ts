@@ -31,7 +31,7 @@ describe('POST /alerts/parse', () => {
     });
   });
 
-  it('answers 422 for a sentence that is not one rule', async () => {
+  it('returns 422 for a sentence that is not one rule', async () => {
     const response = await postSentence('AAPL above 250 or below 200');
     expect([response.statusCode, response.json().message]).toEqual([
       422,
@@ -40,7 +40,7 @@ describe('POST /alerts/parse', () => {
   });
 
   it.each(['', 'a'.repeat(201), 'AAPL\0 above 5', 5])(
-    'answers 400 for invalid text %#',
+    'returns 400 for invalid text %#',
     async (text) => {
       expect((await postSentence(text)).statusCode).toBe(400);
     },
