@@ -1,6 +1,7 @@
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import {
   getBarsKey,
+  hasSplitBetween,
   MINUTE_MS,
   SECOND_MS,
   type BarSeries,
@@ -16,6 +17,7 @@ import { fetchBars, fetchMarketStatus, fetchNews, fetchQuoteDetail } from '@/lib
 import { fetchQuotes } from '@/lib/quotes';
 import { useBarsStore } from '@/stores/bars';
 import { useMarketStore } from '@/stores/market';
+import { useQuote } from '@/stores/quotes';
 
 const QUERY_KEY_PREFIX = 'market';
 const RETRY_INTERVAL_MS = 15 * SECOND_MS;
@@ -54,7 +56,10 @@ export function useQuoteDetail(symbol: string): StoredQuery<QuoteDetail> {
 export function useBars(symbol: string, range: ChartRange): StoredQuery<BarSeries> {
   const key = getBarsKey(symbol, range);
   const stored = useBarsStore((state) => state.series[key]);
-  const intervalMs = range === '1D' ? PRICE_INTERVAL_MS : CONTEXT_INTERVAL_MS;
+  const quote = useQuote(symbol);
+  const isOutdated = stored && quote && hasSplitBetween(stored, quote);
+  const rangeIntervalMs = range === '1D' ? PRICE_INTERVAL_MS : CONTEXT_INTERVAL_MS;
+  const intervalMs = isOutdated ? RETRY_INTERVAL_MS : rangeIntervalMs;
   const query = usePolledQuery(['bars', key], () => fetchBars(symbol, range), intervalMs);
   return { data: stored ?? query.data, error: query.error };
 }

@@ -4,12 +4,14 @@ import {
   formatPriceChange,
   formatSignedPercent,
   formatWeekday,
+  hasSplitBetween,
   type BarSeries,
   type PricedListing,
 } from '@tickpane/core';
 
 import { AppText } from '@/components/ui';
 import { getText } from '@/i18n';
+import { useQuote } from '@/stores/quotes';
 import { getChangeColor } from '@/theme';
 
 import { computeRangeChange } from './rangeChange';
@@ -21,6 +23,7 @@ interface RangeSummaryProps {
 }
 
 export function RangeSummary({ series, listing }: RangeSummaryProps) {
+  const quote = useQuote(series.symbol);
   const [firstBar] = series.bars;
   if (!firstBar) return null;
   const startDate = getBarDate(series, firstBar);
@@ -39,10 +42,14 @@ export function RangeSummary({ series, listing }: RangeSummaryProps) {
       </>
     );
   }
+  const percent = formatSignedPercent(change.percent);
+  const amount = formatPriceChange(change.last, change.base, listing);
+  // A split changes the amount per share, but not the percentage.
+  const isAmountValid = !quote || !hasSplitBetween(series, quote);
   return (
     <>
       <AppText weight="bold" color={getChangeColor(change.percent)} isNumeric>
-        {`${formatPriceChange(change.last, change.base, listing)} (${formatSignedPercent(change.percent)})`}
+        {isAmountValid ? `${amount} (${percent})` : percent}
       </AppText>
       <AppText variant="caption" color="secondary">
         {getText('chart.since', { date: formatDate(startDate) })}

@@ -36,7 +36,7 @@ describe('the time axis', () => {
     ]);
   });
 
-  it('drops labels that would crowd each other', () => {
+  it('drops labels that would overlap', () => {
     const closes = Object.fromEntries(
       [4, 5, 6, 7, 8].map((day) => [`2027-01-0${day}T14:30Z`, 200]),
     );
@@ -67,7 +67,7 @@ describe('the price axis', () => {
     expect(computeGeometry(prices, 2, 300).priceTicks[0].label).toBe(expected);
   });
 
-  it('places a price that never moves', () => {
+  it('has a finite scale for a constant price', () => {
     expect(getPriceY(computeGeometry([1, 1], 2, 300), 1)).toBeGreaterThan(0);
   });
 });

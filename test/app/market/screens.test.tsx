@@ -75,6 +75,18 @@ describe('Stock Detail', () => {
     expect(await findChart()).toHaveAccessibilityValue({ text: /close 210.00/ });
   });
 
+  it('states only the percent change of bars from before a split', async () => {
+    const series = buildBarSeries({ '2027-01-05T14:30Z': 2000 }, { prevClose: '1600' });
+    app.server.setReply('GET /bars', ({ query }) => ({ ...series, ...query }));
+    renderApp('/stock/AAPL');
+    await screen.findByText('202.01');
+    await findChart();
+
+    fireEvent.press(screen.getByText('1Y'));
+
+    expect(await screen.findByText('+25.00%')).toBeOnTheScreen();
+  });
+
   it('moves the crosshair for a screen reader without re-rendering the plot', async () => {
     renderApp('/stock/AAPL');
     await screen.findByText('3.67T');

@@ -29,12 +29,21 @@ async function addCachedListing() {
   return symbol;
 }
 
+/** Splits the listing 10-for-1 at the gateway, and lets the server fetch its new quote. */
+async function applySplit(symbol) {
+  const candles = [{ ...CHART_REPLY.candles[0], open: 10, high: 10.2, low: 9.9, close: 10.1 }];
+  gateway.setHandler('chart', () => ({ ...CHART_REPLY, candles }));
+  gateway.setListing(symbol, { regularMarketPrice: 10.1, regularMarketPreviousClose: 10 });
+  advanceClock(stack, 30);
+  await getQuote(stack, symbol);
+}
+
 function getRequestedBatches(route) {
   return gateway.getRequests(route).map((request) => request.symbols.split(','));
 }
 
 describe('the quote cache', () => {
-  it('asks for each symbol once when requests overlap', async () => {
+  it('requests each symbol once when requests overlap', async () => {
     const [a, b, c] = addListings(3);
     await Promise.all([getQuotes(stack, a, b), getQuotes(stack, b, c), getQuotes(stack, c, a)]);
     expect(getRequestedBatches('quotes').flat().sort()).toEqual([a, b, c].sort());
@@ -92,11 +101,7 @@ describe('the bar cache', () => {
     gateway.setHandler('chart', () => CHART_REPLY);
     await stack.context.market.getBars(symbol, '5Y');
 
-    const candles = [{ ...CHART_REPLY.candles[0], open: 10, high: 10.2, low: 9.9, close: 10.1 }];
-    gateway.setHandler('chart', () => ({ ...CHART_REPLY, candles }));
-    gateway.setListing(symbol, { regularMarketPrice: 10.1, regularMarketPreviousClose: 10 });
-    advanceClock(stack, 30);
-    await getQuote(stack, symbol);
+    await applySplit(symbol);
 
     expect((await stack.context.market.getBars(symbol, '5Y')).bars).toMatchObject([{ c: '10.1' }]);
   });
@@ -104,7 +109,7 @@ describe('the bar cache', () => {
 
 // A second service has its own memory and shares only the database, as another process would.
 describe('two servers on one database', () => {
-  it('ask for each quote once between them', async () => {
+  it('request each quote once between them', async () => {
     const symbols = addListings(150);
     const results = await Promise.all([
       stack.context.market.getQuotes(symbols),
@@ -114,7 +119,7 @@ describe('two servers on one database', () => {
     expect(getRequestedBatches('quotes').flat()).toHaveLength(150);
   });
 
-  it('ask for a chart once between them', async () => {
+  it('request a chart once between them', async () => {
     gateway.setHandler('chart', () => CHART_REPLY);
     const symbol = createSymbol();
     const services = [stack.context.market, createMarketService(stack.context)];
@@ -125,7 +130,18 @@ describe('two servers on one database', () => {
     expect(gateway.getRequests('chart')).toHaveLength(1);
   });
 
-  it('take over a refresh whose process died, once its lease runs out', async () => {
+  it('both replace their bars after one of them sees a split', async () => {
+    const symbol = await addCachedListing();
+    const otherServer = createMarketService(stack.context);
+    gateway.setHandler('chart', () => CHART_REPLY);
+    await otherServer.getBars(symbol, '5Y');
+
+    await applySplit(symbol);
+
+    expect((await otherServer.getBars(symbol, '5Y')).bars).toMatchObject([{ c: '10.1' }]);
+  });
+
+  it('take over a refresh whose process exited, once its lease expires', async () => {
     const symbol = await addCachedListing();
     await stack.context.database.query(
       "UPDATE market_cache SET leased_until = now() + interval '300 milliseconds' WHERE key = $1",

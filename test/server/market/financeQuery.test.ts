@@ -13,7 +13,7 @@ function createAdapter(timeoutMs = 60_000) {
 }
 const adapter = createAdapter();
 
-it('times out when the gateway never answers', async () => {
+it('times out when the gateway never responds', async () => {
   gateway.setHandler('feeds', () => new Promise(() => {}));
   await expect(createAdapter(50).fetchMarketNews()).rejects.toMatchObject({ name: 'TimeoutError' });
 });

@@ -16,15 +16,15 @@ const stack = setUpMarketStack(gateway);
 
 const FAULTS = {
   'drops connections': (_request, reply) => reply.hijack().raw.destroy(),
-  'answers 500': (_request, reply) => reply.status(500).send({ status: 500 }),
-  'answers 401': (_request, reply) => reply.status(401).send({ status: 401 }),
-  'answers 200 with errors': ({ symbols = '' }) => ({
+  'returns 500': (_request, reply) => reply.status(500).send({ status: 500 }),
+  'returns 401': (_request, reply) => reply.status(401).send({ status: 401 }),
+  'returns 200 with errors': ({ symbols = '' }) => ({
     quotes: [],
     sparks: [],
     errors: symbols.split(',').map((symbol) => ({ symbol, message: 'Rate limited' })),
   }),
-  'answers 200 with HTML': () => '<html>Bad gateway</html>',
-  'answers 200 with the wrong shape': () => ({ quotes: [null, 7], sparks: 'no', errors: [] }),
+  'returns 200 with HTML': () => '<html>Bad gateway</html>',
+  'returns 200 with the wrong shape': () => ({ quotes: [null, 7], sparks: 'no', errors: [] }),
 };
 
 const FEED_ITEM = {
@@ -119,13 +119,13 @@ describe('during an outage', () => {
   });
 
   it('the market is still reported as open', async () => {
-    gateway.setHandler('*', FAULTS['answers 500']);
+    gateway.setHandler('*', FAULTS['returns 500']);
     expect((await stack.app.inject('/market/status')).json().state).toBe('open');
   });
 
   it('a restarted server serves the last good quote from the database', async () => {
     const { symbol } = await addExpiredQuote();
-    gateway.setHandler('*', FAULTS['answers 500']);
+    gateway.setHandler('*', FAULTS['returns 500']);
     expect(await getPrice(createMarketService(stack.context), symbol)).toBe('101');
   });
 
@@ -143,7 +143,7 @@ describe('back-off', () => {
     const attemptSeconds = [];
     gateway.setHandler('quotes', (request, reply) => {
       attemptSeconds.push((stack.clock.now() - startedAt) / 1000);
-      return FAULTS['answers 500'](request, reply);
+      return FAULTS['returns 500'](request, reply);
     });
     for (let step = 0; step < 20; step++) {
       await getQuote(stack, symbol);
@@ -153,7 +153,7 @@ describe('back-off', () => {
   });
 
   it('stops calling the gateway after five different requests fail', async () => {
-    gateway.setHandler('quotes', FAULTS['answers 500']);
+    gateway.setHandler('quotes', FAULTS['returns 500']);
     for (let step = 0; step < 8; step++) await getQuote(stack, createSymbol());
     expect(gateway.getRequests('quotes')).toHaveLength(5);
   });

@@ -28,7 +28,7 @@ describe('the market routes', () => {
     ['/bars?symbol=SHIB-USD&range=1D', BarSeriesSchema],
     ['/news?symbol=AAPL', NewsResponseSchema],
     ['/market/status', MarketStatusSchema],
-  ])('answer %s with exactly the declared fields', async (url, schema) => {
+  ])('respond to %s with exactly the declared fields', async (url, schema) => {
     const body = await getJson(url);
     expect(v.parse(schema, body)).toEqual(body);
   });
@@ -48,7 +48,7 @@ describe('the market routes', () => {
   });
 
   it.each(['/quotes/detail?symbol=NOPE', '/bars?symbol=NOPE&range=1D'])(
-    'answer %s with unknown_symbol',
+    'respond to %s with unknown_symbol',
     async (url) => expect((await getJson(url)).code).toBe('unknown_symbol'),
   );
 });

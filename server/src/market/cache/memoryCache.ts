@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND_MS } from '@tickpane/core';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 
@@ -8,6 +9,8 @@ import type { Loader } from './sharedLoader';
 
 const MAX_CONCURRENT_BATCHES = 6;
 const BATCH_WINDOW_MS = 5;
+/** Another process can expire a shared record early, as after a split, so it is reloaded this often. */
+const MAX_MEMORY_TTL_MS = 30 * SECOND_MS;
 
 export interface MemoryPolicy<Value> {
   /** The limit on the sum of `getSize` over all values. */
@@ -53,7 +56,9 @@ export function createMemoryCache<Value>(
     try {
       for (const [key, record] of await loader.loadRecords(keys)) {
         // The loader has no last good value while the database is unreachable.
-        records.set(key, { ...record, value: record.value ?? records.peek(key)?.value ?? null });
+        const value = record.value ?? records.peek(key)?.value ?? null;
+        const validUntil = Math.min(record.validUntil, clock.now() + MAX_MEMORY_TTL_MS);
+        records.set(key, { ...record, value, validUntil });
       }
     } finally {
       for (const key of keys) pendingLoads.delete(key);

@@ -107,7 +107,7 @@ export function createSharedLoader<Value>(
         const refreshed = leased.length > 0 ? await refreshRows(leased) : [];
         for (const row of [...fresh, ...refreshed]) records.set(row.key, row);
         if (records.size === keys.length) return records;
-        // Another process holds the remaining leases, until it saves its result or they run out.
+        // Another process holds the remaining leases, until it saves its result or they expire.
         await sleep(LEASE_POLL_INTERVAL_MS);
       }
     },

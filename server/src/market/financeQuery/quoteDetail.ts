@@ -55,7 +55,7 @@ export async function fetchQuoteDetail(
   };
 }
 
-/** Only the single-quote route states the delay, so it is asked once a day for each exchange. */
+/** Only the single-quote route states the delay, so it is called once a day for each exchange. */
 export function createDelayLookup(
   requestGateway: RequestGateway,
 ): (row: QuoteRow) => Promise<boolean> {
