@@ -1,10 +1,13 @@
-import { QuoteSchema, type Quote } from '@tickpane/core';
+import { MINUTE_MS, QuoteSchema, type Quote } from '@tickpane/core';
 import * as v from 'valibot';
 import { shallow } from 'zustand/shallow';
 
 import { createPersistedStore } from '@/lib/storage/persistedStore';
 
+import { getTimeContext } from './currentTime';
+
 const MAX_UNUSED_QUOTE_COUNT = 100;
+const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 /** The one quote cache: every screen and task writes here, and the widgets read from here. */
 export const useQuotesStore = createPersistedStore({
@@ -39,5 +42,8 @@ export function evictUnusedQuotes(usedSymbols: ReadonlySet<string>): void {
 
 function shouldReplaceQuote(cached: Quote | undefined, incoming: Quote): boolean {
   if (!cached) return true;
-  return Date.parse(incoming.asOf) >= Date.parse(cached.asOf) && !shallow(cached, incoming);
+  const cachedTime = Date.parse(cached.asOf);
+  if (Date.parse(incoming.asOf) >= cachedTime) return !shallow(cached, incoming);
+  // A quote with a future `asOf` would otherwise block every update, and never be dimmed.
+  return cachedTime > getTimeContext().now + MAX_CLOCK_SKEW_MS;
 }

@@ -16,6 +16,13 @@ it('keeps the newer quote when a slow reply arrives after it', () => {
   expect(getCachedQuotes().AAPL.last).toBe('201');
 });
 
+it('replaces a cached quote whose time is in the future', () => {
+  saveQuotes([buildQuote({ last: '201', asOf: '2027-02-01T16:00:00Z' })]);
+  saveQuotes([buildQuote({ last: '199' })]);
+
+  expect(getCachedQuotes().AAPL.last).toBe('199');
+});
+
 it('does not notify subscribers of an identical quote', () => {
   saveQuotes([buildQuote()]);
   const quotesBefore = getCachedQuotes();
