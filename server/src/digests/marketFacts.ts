@@ -1,6 +1,7 @@
 import {
   INDEX_SETS,
   isQuoteStale,
+  MINUTE_MS,
   type Decimal,
   type IndexMove,
   type NewsItem,
@@ -157,12 +158,14 @@ async function loadMoves(
   });
 }
 
-function isCurrentQuote(quote: MarketQuote, { session, now }: SessionMoment): boolean {
+function isCurrentQuote(quote: MarketQuote, { session, now, phase }: SessionMoment): boolean {
+  if (isQuoteStale(quote, now, false)) return false;
   // Other markets start their next session while the US market is still closed.
-  const isSameSession = quote.isUsListing
-    ? quote.sessionDate >= session.date
-    : quote.sessionDate === session.date;
-  return isSameSession && !isQuoteStale(quote, now, false);
+  if (!quote.isUsListing) return quote.sessionDate === session.date;
+  // A quote from the session's last 20 minutes is not stale overnight, but is not the close.
+  return phase === 'close'
+    ? Date.parse(quote.asOf) >= Date.parse(session.close) - MINUTE_MS
+    : quote.sessionDate >= session.date;
 }
 
 function selectMovers(companies: readonly Move[], sign: 1 | -1): Move[] {

@@ -86,7 +86,7 @@ describe('attribution notes', () => {
 });
 
 describe('the text of a Portfolio Digest', () => {
-  it('tells the day in percentages, with no amount of money', () => {
+  it('describes the day in percentages, with no amount of money', () => {
     const { title, body } = composeText({ history: buildHistory('45000', '5000') });
     expect([title, ...body.split('\n\n')]).toEqual([
       'Apple leads your 0.81% gain',

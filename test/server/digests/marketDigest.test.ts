@@ -64,6 +64,15 @@ describe('the Market Digest job', () => {
     expect((await getDigest(stack)).id).toBe('market-2027-01-06-close');
   });
 
+  it('does not report the last price before an outage as the close', async () => {
+    await runJobAt('2027-01-06T20:50Z');
+    await setOutage(true);
+
+    await runJobAt(AFTER_CLOSE_INSTANT);
+
+    expect(await listDigestTimes()).toEqual(['01-06T20:50']);
+  });
+
   it('writes a digest without citations when only the news fails', async () => {
     for (const method of ['getMarketNews', 'getCompanyNews']) {
       vi.spyOn(stack.context.market, method).mockRejectedValue(new Error('Unavailable'));
@@ -104,7 +113,7 @@ describe('GET /digests/{id}', () => {
     digest = await getDigest(stack);
   });
 
-  it('answers `latest` with no session, even before the job has run', () => {
+  it('serves `latest` with no session, even before the job has run', () => {
     expect(v.parse(DigestSchema, digest).indexMoves.map(({ name }) => name)).toEqual([
       'S&P 500',
       'Nasdaq',
@@ -127,7 +136,7 @@ describe('GET /digests/{id}', () => {
     }
   });
 
-  it.each(['market-2001-01-02-close', '%00', "'--"])('answers 404 for the id %s', async (id) => {
+  it.each(['market-2001-01-02-close', '%00', "'--"])('returns 404 for the id %s', async (id) => {
     expect((await getDigest(stack, id)).code).toBe('not_found');
   });
 });

@@ -100,7 +100,7 @@ describe('access to a Portfolio Digest', () => {
     expect(await getDigest(owner)).toEqual(digest);
   });
 
-  it('answers 404 for a subscriber with no brokerage', async () => {
+  it('returns 404 for a subscriber with no brokerage', async () => {
     expect((await getDigest(await createAccountSession(stack, 'ai'))).code).toBe('not_found');
   });
 });
