@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@tickpane/core';
+import { HOUR_MS, MINUTE_MS, shortenCompanyName } from '@tickpane/core';
 import { escapeUTF8 } from 'entities';
 
 import { COMPANY_STORIES, INSTRUMENT_STORIES, MARKET_STORIES, PUBLISHERS } from './headlines';
@@ -11,8 +11,6 @@ export const MARKET_TOPIC = 'market';
 const MARKET_INTERVAL_MS = 25 * MINUTE_MS;
 const COMPANY_INTERVAL_MS = 7 * HOUR_MS;
 const COMPANY_ARTICLE_COUNT = 6;
-const LEGAL_NAME_PATTERN =
-  /^The |,? (Inc\.|Corporation|(and )?Company|& Co\.|plc|Limited|SE|USD)$/g;
 
 export interface Article {
   readonly path: string;
@@ -46,7 +44,7 @@ export function buildArticle(simulation: Simulation, topic: string, slot: number
   const title = snapshot.last >= snapshot.prevClose ? riseTitle : fallTitle;
   return {
     path: `/articles/${encodeURIComponent(topic)}/${slot}`,
-    title: title.replace('{name}', snapshot.listing.name.replace(LEGAL_NAME_PATTERN, '')),
+    title: title.replace('{name}', shortenCompanyName(snapshot.listing.name).replace(/ USD$/, '')),
     publisher: selectItem(PUBLISHERS, Math.floor(getRandom(seed + 1, slot) * PUBLISHERS.length)),
     publishedAt,
   };
