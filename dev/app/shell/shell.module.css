@@ -67,7 +67,7 @@
 
 .screen {
   border-radius: 42px;
-  overflow: clip;
+  contain: strict;
 }
 
 .app {
