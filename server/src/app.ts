@@ -1,6 +1,5 @@
 import { fastifyCompress } from '@fastify/compress';
 import { fastifyCors } from '@fastify/cors';
-import { fastifyHelmet } from '@fastify/helmet';
 import { fastifyRateLimit } from '@fastify/rate-limit';
 import { MINUTE_MS } from '@tickpane/core';
 import { fastify, LogController, type FastifyBaseLogger } from 'fastify';
@@ -10,6 +9,7 @@ import { FEATURES } from './features';
 import { handleError, handleNotFound, HttpError } from './http/errors';
 import { registerHealthRoute } from './http/health';
 import { registerOpenApi } from './http/openApi';
+import { registerSecurityHeaders } from './http/securityHeaders';
 import { compileValidator, type App, type ValibotTypeProvider } from './http/validation';
 import type { ServerSettings } from './settings';
 
@@ -31,6 +31,7 @@ export async function buildApp(context: ServerContext): Promise<App> {
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);
 
+  registerSecurityHeaders(app);
   await registerPlugins(app, settings);
   await registerOpenApi(app);
   registerHealthRoute(app, context.database);
@@ -41,7 +42,6 @@ export async function buildApp(context: ServerContext): Promise<App> {
 }
 
 async function registerPlugins(app: App, settings: ServerSettings): Promise<void> {
-  await app.register(fastifyHelmet);
   if (settings.CORS_ORIGINS.length > 0) {
     await app.register(fastifyCors, {
       origin: settings.CORS_ORIGINS,

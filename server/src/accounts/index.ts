@@ -14,14 +14,11 @@ import { registerTokenRoute } from './signIn/tokenRoute';
 export const accountsFeature: Feature = {
   async registerRoutes(app, context) {
     await app.register(fastifyFormbody);
-    app.addHook('onRequest', async (_request, reply) => {
-      reply.header('cache-control', 'no-store');
-    });
     registerAccountRoutes(app, context);
     registerTokenRoute(app, context);
 
     await app.register(async (pages: App) => {
-      configurePageScope(pages, getRedirectUris(context.settings));
+      await configurePageScope(pages, getRedirectUris(context.settings));
       registerEmailRoutes(pages, context);
       registerCodeRoutes(pages, context);
       registerLegalPages(pages, context.settings.SUPPORT_EMAIL);

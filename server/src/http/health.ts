@@ -6,7 +6,7 @@ import type { App } from './validation';
 
 const HealthSchema = v.object({ status: v.literal('ok') });
 
-/** Also the app's reachability probe, so it answers HEAD, is uncached and has no rate limit. */
+/** Also the app's reachability probe, so it answers HEAD and has no rate limit. */
 export function registerHealthRoute(app: App, database: Database): void {
   app.get(
     '/health',
@@ -14,8 +14,7 @@ export function registerHealthRoute(app: App, database: Database): void {
       config: { rateLimit: false },
       schema: { summary: 'Readiness', response: { 200: HealthSchema } },
     },
-    async (_request, reply) => {
-      reply.header('cache-control', 'no-store');
+    async () => {
       await database.query('SELECT 1').catch(() => {
         throw new HttpError(503, 'database_unavailable', 'The database is unreachable');
       });

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { createGuestSession } from '../support/sessions';
 import { setUpSharedStack } from '../support/testStack';
 
 describe('the HTTP server', () => {
@@ -10,10 +11,17 @@ describe('the HTTP server', () => {
     expect(response.json()).toEqual({ status: 'ok' });
   });
 
-  it('sends HSTS', async () => {
-    const response = await stack.app.inject('/health');
-    expect(response.headers['strict-transport-security']).toContain('max-age=');
-  });
+  it.each(['/health', '/alerts', '/legal/terms', '/unknown'])(
+    'sends HSTS, nosniff and no-store from %s',
+    async (url) => {
+      const guest = await createGuestSession(stack);
+      expect((await guest.sendRequest('GET', url)).headers).toMatchObject({
+        'strict-transport-security': expect.stringContaining('max-age='),
+        'x-content-type-options': 'nosniff',
+        'cache-control': 'no-store',
+      });
+    },
+  );
 
   it('answers an unknown route in the standard error shape', async () => {
     const response = await stack.app.inject('/unknown');

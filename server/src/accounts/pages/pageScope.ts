@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { fastifyHelmet } from '@fastify/helmet';
 import type { FastifyError, FastifyReply } from 'fastify';
 
 import { HttpError } from '../../http/errors';
@@ -11,7 +12,10 @@ import { PAGE_STYLES } from './styles';
 export const FORM_CONTENT_TYPES = ['application/x-www-form-urlencoded'];
 
 /** Gives the routes in `scope` HTML error pages and the security headers that sign-in needs. */
-export function configurePageScope(scope: App, redirectUris: readonly string[]): void {
+export async function configurePageScope(
+  scope: App,
+  redirectUris: readonly string[],
+): Promise<void> {
   const directives = {
     defaultSrc: ["'none'"],
     baseUri: ["'none'"],
@@ -22,12 +26,10 @@ export function configurePageScope(scope: App, redirectUris: readonly string[]):
     formAction: ["'self'", ...redirectUris.map(toRedirectSource)],
   };
 
-  scope.addHook('onRequest', async (_request, reply) => {
-    reply.helmet({
-      contentSecurityPolicy: { useDefaults: false, directives },
-      // Any stricter policy makes a sign-in popup look closed to the window that opened it.
-      crossOriginOpenerPolicy: { policy: 'unsafe-none' },
-    });
+  await scope.register(fastifyHelmet, {
+    contentSecurityPolicy: { useDefaults: false, directives },
+    // Any stricter policy makes a sign-in popup look closed to the window that opened it.
+    crossOriginOpenerPolicy: { policy: 'unsafe-none' },
   });
 
   scope.setErrorHandler((error: FastifyError, request, reply) => {
