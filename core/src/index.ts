@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './alerts';
 export * from './apiError';
+export * from './applicationId';
 export * from './arrays';
 export * from './backup';
 export * from './decimal';

@@ -71,8 +71,8 @@ CREATE TABLE push_tokens (
   token text COLLATE "C" PRIMARY KEY,
   platform text NOT NULL CHECK (platform IN ('ios', 'android')),
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  -- Signing out stops the pushes. Null between a sign-in and the device's next registration.
-  session_id uuid UNIQUE REFERENCES sessions ON DELETE CASCADE
+  -- Signing out stops the pushes.
+  session_id uuid NOT NULL UNIQUE REFERENCES sessions ON DELETE CASCADE
 );
 
 CREATE INDEX push_tokens_by_user ON push_tokens (user_id);
@@ -84,8 +84,7 @@ CREATE TABLE alert_deliveries (
   -- No foreign key: the record of a sent push must outlive the token's registration.
   token text COLLATE "C" NOT NULL,
   state text NOT NULL DEFAULT 'pending' CHECK (state IN ('pending', 'sending', 'sent')),
-  rejection_count integer NOT NULL DEFAULT 0,
-  attempted_at timestamptz
+  rejection_count integer NOT NULL DEFAULT 0
 );
 
 CREATE INDEX alert_deliveries_by_event ON alert_deliveries (event_id);

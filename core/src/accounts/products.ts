@@ -1,3 +1,4 @@
+import { APPLICATION_ID } from '../applicationId';
 import type { Tier } from '../tiers';
 
 export const PAID_TIERS = ['live', 'ai'] as const satisfies readonly Tier[];
@@ -5,8 +6,8 @@ export type PaidTier = (typeof PAID_TIERS)[number];
 
 /** The subscription product ids, which are the same in both stores. */
 export const PRODUCT_IDS: Record<PaidTier, string> = {
-  live: 'app.tickpane.live',
-  ai: 'app.tickpane.ai',
+  live: `${APPLICATION_ID}.live`,
+  ai: `${APPLICATION_ID}.ai`,
 };
 
 export function getProductTier(productId: string | undefined): PaidTier | null {

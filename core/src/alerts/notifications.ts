@@ -35,7 +35,7 @@ export const AlertClaimSchema = v.object({
 });
 export type AlertClaim = v.InferOutput<typeof AlertClaimSchema>;
 
-/** An event whose push is in flight is in neither list. */
+/** An event whose push is in flight, or has an unknown outcome, is in neither list. */
 export const AlertClaimResponseSchema = v.object({
   pushedIds: v.array(v.string()),
   claimedIds: v.array(v.string()),

@@ -10,21 +10,15 @@ import {
 import type { ServerContext } from '../context';
 import type { Database } from '../database/pool';
 import { convertEventRow, type EventRow } from './eventStore';
-import {
-  MAX_PUSH_BATCH_SIZE,
-  PUSH_TIMEOUT_MS,
-  type PushMessage,
-  type PushResult,
-} from './pushSender';
+import { MAX_PUSH_BATCH_SIZE, type PushMessage, type PushResult } from './pushSender';
 
 export const DELIVER_ALERTS_JOB = 'deliver-alerts';
 
 const MAX_REJECTION_COUNT = 10;
-const IN_FLIGHT_TIMEOUT_MS = 2 * PUSH_TIMEOUT_MS;
 
 /**
  * Attempts each pending delivery once; the next run retries the ones that certainly failed. A push
- * that may have been sent is never sent again, and is left for the device to claim.
+ * that may have been sent is neither sent again nor claimable, so that no device shows it twice.
  */
 export async function deliverAlerts(context: ServerContext): Promise<void> {
   const { database, pushSender, clock, logger } = context;
@@ -50,15 +44,15 @@ export async function deliverAlerts(context: ServerContext): Promise<void> {
  * itself. Repeating a claim gives the same answer.
  */
 export async function claimDeliveries(
-  { database, clock }: ServerContext,
+  database: Database,
   userId: string,
   claim: AlertClaim,
 ): Promise<AlertClaimResponse> {
   await database.query(
     `DELETE FROM alert_deliveries USING alert_events
      WHERE alert_events.id = event_id AND user_id = $1 AND event_key = ANY($2) AND token = $3
-       AND (state = 'pending' OR (state = 'sending' AND attempted_at <= $4))`,
-    [userId, claim.eventIds, claim.token, toInstant(clock.now() - IN_FLIGHT_TIMEOUT_MS)],
+       AND state = 'pending'`,
+    [userId, claim.eventIds, claim.token],
   );
   const { rows } = await database.query<{ event_key: string; state: string | null }>(
     `SELECT event_key, state
@@ -87,7 +81,7 @@ async function reserveDeliveries(
        ORDER BY delivery.id LIMIT $4
        FOR UPDATE OF delivery SKIP LOCKED
      ), reserved AS (
-       UPDATE alert_deliveries SET state = 'sending', attempted_at = $5
+       UPDATE alert_deliveries SET state = 'sending'
        WHERE id IN (SELECT delivery_id FROM batch)
      )
      SELECT * FROM batch ORDER BY delivery_id`,
@@ -96,7 +90,6 @@ async function reserveDeliveries(
       MAX_REJECTION_COUNT,
       toInstant(now - NOTIFICATION_TTL_MS),
       MAX_PUSH_BATCH_SIZE,
-      toInstant(now),
     ],
   );
   return rows.map((row) => ({

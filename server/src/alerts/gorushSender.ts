@@ -1,15 +1,10 @@
-import { ALERT_CHANNEL_ID, SECOND_MS } from '@tickpane/core';
+import { ALERT_CHANNEL_ID, APPLICATION_ID, SECOND_MS } from '@tickpane/core';
 import * as v from 'valibot';
 
 import type { ServerSettings } from '../settings';
-import {
-  PUSH_TIMEOUT_MS,
-  type PushMessage,
-  type PushOutcome,
-  type PushResult,
-  type PushSender,
-} from './pushSender';
+import type { PushMessage, PushOutcome, PushResult, PushSender } from './pushSender';
 
+const REQUEST_TIMEOUT_MS = 15_000;
 const PLATFORM_CODES = { ios: 1, android: 2 };
 
 /** gorush passes on Apple's reason or Firebase's message as free text. */
@@ -38,23 +33,23 @@ const ReplySchema = v.object({
 });
 type Reply = v.InferOutput<typeof ReplySchema>;
 
-type GorushSettings = Pick<ServerSettings, 'PUSH_GATEWAY_URL' | 'APNS_TOPIC'>;
-
 /** The gateway must run with `core.sync: true`. Otherwise it reports no delivery failures. */
-export function createGorushSender(settings: GorushSettings): PushSender | null {
+export function createGorushSender(
+  settings: Pick<ServerSettings, 'PUSH_GATEWAY_URL'>,
+): PushSender | null {
   if (!settings.PUSH_GATEWAY_URL) return null;
   const pushUrl = `${settings.PUSH_GATEWAY_URL.replace(/\/+$/, '')}/api/push`;
 
   async function sendBatch(messages: readonly PushMessage[], now: number): Promise<PushResult[]> {
     const failBatch = (outcome: PushOutcome, reason: string): PushResult[] =>
       messages.map(({ deliveryId }) => ({ deliveryId, outcome, reason }));
-    const notifications = messages.map((message) => buildEntry(message, settings.APNS_TOPIC, now));
+    const notifications = messages.map((message) => buildEntry(message, now));
     try {
       const response = await fetch(pushUrl, {
         method: 'POST',
         headers: { 'content-type': 'application/json' },
         body: JSON.stringify({ notifications }),
-        signal: AbortSignal.timeout(PUSH_TIMEOUT_MS),
+        signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
       });
       const body = await response.text();
       // A proxy's 504 means that the gateway received the request.
@@ -81,7 +76,7 @@ export function createGorushSender(settings: GorushSettings): PushSender | null 
   };
 }
 
-function buildEntry(message: PushMessage, apnsTopic: string, now: number): object {
+function buildEntry(message: PushMessage, now: number): object {
   const { eventId } = message.data;
   // gorush masks tokens in its reply, so each entry has one token and is matched by `notif_id`.
   const entry = {
@@ -97,7 +92,13 @@ function buildEntry(message: PushMessage, apnsTopic: string, now: number): objec
   };
   if (message.platform === 'ios') {
     const expiration = Math.floor(message.expiresAt / SECOND_MS);
-    return { ...entry, topic: apnsTopic, push_type: 'alert', collapse_id: eventId, expiration };
+    return {
+      ...entry,
+      topic: APPLICATION_ID,
+      push_type: 'alert',
+      collapse_id: eventId,
+      expiration,
+    };
   }
   // No `topic`: on Android it would also publish the message to the FCM topic of that name.
   const ttl = `${Math.ceil((message.expiresAt - now) / SECOND_MS)}s`;

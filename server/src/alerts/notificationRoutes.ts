@@ -40,7 +40,7 @@ export function registerNotificationRoutes(app: App, context: ServerContext): vo
     },
     async (request) => {
       const user = await requireUser(context, request);
-      return claimDeliveries(context, user.id, request.body);
+      return claimDeliveries(context.database, user.id, request.body);
     },
   );
 

@@ -27,8 +27,8 @@ export async function applyAlertLimits(
 }
 
 /**
- * Gives a guest's alerts, history and push tokens to an account. Both hold the same alert after a
- * sign-out; the guest's copy is the one that the device shows, so it replaces the account's.
+ * Gives a guest's alerts and history to an account. Both hold the same alert after a sign-out; the
+ * guest's copy is the one that the device shows, so it replaces the account's.
  */
 export async function moveAlerts(
   transaction: Transaction,
@@ -44,7 +44,6 @@ export async function moveAlerts(
     'UPDATE alerts SET user_id = $2 WHERE user_id = $1',
     `UPDATE alert_events SET user_id = $2
      WHERE user_id = $1 AND event_key NOT IN (SELECT event_key FROM alert_events WHERE user_id = $2)`,
-    'UPDATE push_tokens SET user_id = $2, session_id = NULL WHERE user_id = $1',
   ];
   for (const statement of statements) await transaction.query(statement, [guestId, accountId]);
 }

@@ -1,7 +1,6 @@
 import type { AlertNotification, PushToken } from '@tickpane/core';
 
 export const MAX_PUSH_BATCH_SIZE = 100;
-export const PUSH_TIMEOUT_MS = 15_000;
 
 export interface PushMessage extends PushToken, AlertNotification {
   readonly deliveryId: string;

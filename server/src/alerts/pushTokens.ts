@@ -1,7 +1,7 @@
 import type { PushToken } from '@tickpane/core';
 
 import type { SessionUser } from '../accounts/authentication';
-import { runInTransaction, type Database } from '../database/pool';
+import { runInTransaction, type Database, type Transaction } from '../database/pool';
 
 /** A session has one token, and a token belongs to the session that registered it last. */
 export async function registerPushToken(
@@ -20,4 +20,16 @@ export async function registerPushToken(
       [sessionId, token, platform],
     );
   });
+}
+
+/** Gives a guest's push token to the session that replaces the guest on its device. */
+export async function movePushToken(
+  transaction: Transaction,
+  guestId: string,
+  account: Pick<SessionUser, 'id' | 'sessionId'>,
+): Promise<void> {
+  await transaction.query(
+    'UPDATE push_tokens SET user_id = $2, session_id = $3 WHERE user_id = $1',
+    [guestId, account.id, account.sessionId],
+  );
 }

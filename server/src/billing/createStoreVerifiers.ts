@@ -1,5 +1,6 @@
 import { X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { APPLICATION_ID } from '@tickpane/core';
 import { JWT } from 'google-auth-library';
 import * as v from 'valibot';
 
@@ -23,7 +24,7 @@ function configureApple(settings: ServerSettings): AppleVerifier | null {
   }
   return createAppleVerifier({
     rootCertificates: paths.map(readCertificate),
-    bundleId: settings.APPLICATION_ID,
+    bundleId: APPLICATION_ID,
     appAppleId,
     hasOnlineChecks: true,
   });
@@ -48,7 +49,7 @@ function configureGoogle(settings: ServerSettings): StoreVerifier | null {
   });
   return createGoogleVerifier({
     apiUrl: 'https://androidpublisher.googleapis.com',
-    packageName: settings.APPLICATION_ID,
+    packageName: APPLICATION_ID,
     getAuthHeaders: () => client.getRequestHeaders(),
   });
 }

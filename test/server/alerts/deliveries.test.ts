@@ -193,11 +193,15 @@ describe('a push whose outcome is unknown', () => {
     expect(scenario.listPushes()).toEqual([]);
   });
 
-  it('can be claimed only once it is no longer in flight', async () => {
+  it('cannot be claimed, because the device may have shown it', async () => {
     const scenario = await startAfterTimeout();
-    expect(await scenario.claimEvents()).toEqual({ pushedIds: [], claimedIds: [] });
     stack.clock.freezeAt(ONE_MINUTE_LATER);
-    expect((await scenario.claimEvents()).claimedIds).toEqual([scenario.eventId]);
+    expect(await scenario.claimEvents()).toEqual({ pushedIds: [], claimedIds: [] });
+  });
+
+  it('stays in the history', async () => {
+    const scenario = await startAfterTimeout();
+    expect(await scenario.listEvents()).toMatchObject([{ id: scenario.eventId }]);
   });
 });
 

@@ -23,7 +23,7 @@ async function startGateway(respond) {
 }
 
 async function getOutcome(url: string) {
-  const sender = createGorushSender({ PUSH_GATEWAY_URL: url, APNS_TOPIC: 'app.tickpane' });
+  const sender = createGorushSender({ PUSH_GATEWAY_URL: url });
   const [result] = await sender.sendMessages([MESSAGE], 0);
   return result.outcome;
 }

@@ -1,8 +1,7 @@
-import { moveAlerts } from '@tickpane/server/alerts/ownership';
-import { runInTransaction } from '@tickpane/server/database/pool';
 import { describe, expect, it } from 'vitest';
 
 import { NATURAL_LANGUAGE } from '../../fixtures/alerts';
+import { signIn } from '../accounts/signInFlow';
 import { setUpSharedStack } from '../support/testStack';
 import { startScenario, TUESDAY, WEDNESDAY } from './support/alertScenario';
 
@@ -122,7 +121,7 @@ describe('an upgrade', () => {
   });
 });
 
-describe('moveAlerts', () => {
+describe('signing in', () => {
   async function startGuestAndAccount() {
     return {
       guest: await startScenario(stack),
@@ -130,17 +129,11 @@ describe('moveAlerts', () => {
     };
   }
 
-  function moveToAccount(guest, account) {
-    return runInTransaction(stack.context.database, (transaction) =>
-      moveAlerts(transaction, guest.userId, account.userId),
-    );
-  }
-
   it('gives the account the guest’s alerts and history', async () => {
     const { guest, account } = await startGuestAndAccount();
     await guest.createAlert();
     await guest.checkPrices('101');
-    await moveToAccount(guest, account);
+    await signIn(stack, account.email, guest);
     expect(await account.listStates()).toEqual(['triggered']);
     expect(await account.listEvents()).toHaveLength(1);
   });
@@ -148,17 +141,25 @@ describe('moveAlerts', () => {
   it('keeps pushing to the guest’s device after the guest is deleted', async () => {
     const { guest, account } = await startGuestAndAccount();
     await guest.createAlert();
-    await moveToAccount(guest, account);
-    await stack.context.database.query('DELETE FROM users WHERE id = $1', [guest.userId]);
+    await signIn(stack, account.email, guest);
     await guest.checkPrices('101');
     expect(guest.listPushes()).toHaveLength(1);
+  });
+
+  it('and out again stops the pushes, although the device did not register in between', async () => {
+    const { guest, account } = await startGuestAndAccount();
+    await account.createAlert();
+    const session = await signIn(stack, account.email, guest);
+    await session.sendRequest('DELETE', '/auth/session');
+    await account.checkPrices('101');
+    expect(guest.listPushes()).toEqual([]);
   });
 
   it('replaces the account’s copy of an alert in place', async () => {
     const { guest, account } = await startGuestAndAccount();
     const [shared, newer] = await account.createAlerts(2);
     await guest.createAlert({ id: shared.id, threshold: '120' });
-    await moveToAccount(guest, account);
+    await signIn(stack, account.email, guest);
     expect(await account.listAlerts()).toMatchObject([{ id: shared.id, threshold: '120' }, newer]);
   });
 });

@@ -59,8 +59,9 @@ export function redeemAuthorizationCode(
     }
 
     const userId = await upsertUser(transaction, issued.email, now);
-    if (guestToken) await mergeGuest(transaction, guestToken, userId, now);
     const session = await createSession(transaction, userId, now);
+    const account = { id: userId, sessionId: session.id };
+    if (guestToken) await mergeGuest(transaction, guestToken, account, now);
     await transaction.query('UPDATE authorization_codes SET session_id = $2 WHERE code_hash = $1', [
       codeHash,
       session.id,

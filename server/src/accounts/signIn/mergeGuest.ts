@@ -1,14 +1,15 @@
 import { moveAlerts } from '../../alerts/ownership';
+import { movePushToken } from '../../alerts/pushTokens';
 import { recomputeEntitlement } from '../../billing/entitlements';
 import { moveSubscriptions } from '../../billing/holders';
 import type { Transaction } from '../../database/pool';
-import { findSessionUser } from '../authentication';
+import { findSessionUser, type SessionUser } from '../authentication';
 
-/** Moves a guest's alerts and purchases to an account, then deletes the guest. */
+/** Moves a guest's alerts, push token and purchases to an account, then deletes the guest. */
 export async function mergeGuest(
   transaction: Transaction,
   guestToken: string,
-  accountId: string,
+  account: Pick<SessionUser, 'id' | 'sessionId'>,
   now: number,
 ): Promise<void> {
   const guest = await findSessionUser(transaction, guestToken, now);
@@ -16,8 +17,9 @@ export async function mergeGuest(
 
   // Without the lock, an alert that is created during the move would be deleted with the guest.
   await transaction.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [guest.id]);
-  await moveAlerts(transaction, guest.id, accountId);
-  await moveSubscriptions(transaction, guest.id, accountId);
+  await moveAlerts(transaction, guest.id, account.id);
+  await movePushToken(transaction, guest.id, account);
+  await moveSubscriptions(transaction, guest.id, account.id);
   await transaction.query('DELETE FROM users WHERE id = $1', [guest.id]);
-  await recomputeEntitlement(transaction, accountId, now);
+  await recomputeEntitlement(transaction, account.id, now);
 }
