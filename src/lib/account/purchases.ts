@@ -1,15 +1,22 @@
 import { UserProfileSchema } from '@tickpane/core';
 
+import { ApiError } from '@/lib/api/errors';
 import type { PurchaseResult, StorePurchase } from '@/services/billing/billing';
 import { getServices } from '@/services/registry';
 import { saveProfile } from '@/stores/session';
 
 import { requestWithSession } from './requestWithSession';
 
-/** A purchase that the server did not accept stays unfinished, and is retried at the next launch. */
+/** A purchase that the server could not verify stays unfinished, and is retried at the next launch. */
 export async function submitPurchase(purchase: StorePurchase): Promise<void> {
   const config = { method: 'POST', url: '/billing/receipts', data: purchase.receipt };
-  saveProfile(await requestWithSession(UserProfileSchema, config));
+  try {
+    saveProfile(await requestWithSession(UserProfileSchema, config));
+  } catch (error) {
+    // StoreKit can answer Buy with an unfinished expired transaction instead of a payment sheet.
+    if (error instanceof ApiError && error.code === 'receipt_inactive') await purchase.finish();
+    throw error;
+  }
   await purchase.finish();
 }
 

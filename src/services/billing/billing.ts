@@ -17,7 +17,7 @@ export interface Product {
 
 export interface StorePurchase {
   readonly receipt: Receipt;
-  /** Call once the server has accepted `receipt`. Google refunds an unfinished purchase. */
+  /** Call once the server has verified `receipt`. Google refunds an unfinished purchase. */
   finish(): Promise<void>;
 }
 

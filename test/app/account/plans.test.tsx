@@ -72,6 +72,15 @@ it('leaves a purchase unfinished while the server is unreachable', async () => {
   expect(purchase.finish).not.toHaveBeenCalled();
 });
 
+it('finishes an expired purchase, so that the store stops returning it', async () => {
+  const refusal = { code: 'receipt_inactive', message: 'This subscription is no longer active.' };
+  app.server.setReply('POST /billing/receipts', refusal, 422);
+  renderApp('/plans');
+  await pressButton('Buy Live');
+  await screen.findByText(refusal.message);
+  expect(purchase.finish).toHaveBeenCalledTimes(1);
+});
+
 it('says so when there is nothing to restore', async () => {
   renderApp('/plans');
   await pressButton('Restore');
