@@ -1,11 +1,11 @@
 import { AlertHistoryResponseSchema, AlertsResponseSchema } from '@tickpane/core';
 
 import { requestWithSession } from '@/lib/account/requestWithSession';
-import { ensureSessionToken } from '@/lib/account/sessionToken';
+import { ensureSessionToken, getSessionToken } from '@/lib/account/sessionToken';
 import { waitForHydration } from '@/lib/storage/persistedStore';
 import { markEventNotified, saveAlertEvents } from '@/stores/alertHistory';
 import { getAlerts, mergeServerAlerts, setAlertsOwner, useAlertsStore } from '@/stores/alerts';
-import { isSignedIn, useSessionStore } from '@/stores/session';
+import { useSessionStore } from '@/stores/session';
 
 import { showMissedNotifications } from './missedNotifications';
 import { refreshNotificationPermission } from './notificationPermission';
@@ -35,7 +35,8 @@ async function runSync(): Promise<void> {
   adoptCurrentUser();
   const areNotificationsAllowed = await refreshNotificationPermission();
   const { alerts, deletedIds } = useAlertsStore.getState();
-  if (alerts.length === 0 && deletedIds.length === 0 && !isSignedIn()) return;
+  // The iOS keychain outlives a reinstall, so a token can own alerts that this device lacks.
+  if (alerts.length === 0 && deletedIds.length === 0 && !(await getSessionToken())) return;
 
   await ensureSessionToken();
   adoptCurrentUser();

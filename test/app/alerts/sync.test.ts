@@ -3,6 +3,7 @@ import { exportAlerts, importAlerts } from '@/lib/alerts/alertBackup';
 import { syncAlerts } from '@/lib/alerts/syncAlerts';
 import { useAlertHistoryStore } from '@/stores/alertHistory';
 import { getAlerts, removeAlert, saveAlertDefinition, useAlertsStore } from '@/stores/alerts';
+import { useSessionStore } from '@/stores/session';
 
 import { buildAlert, buildAlertEvent, NATURAL_LANGUAGE } from '../../fixtures/alerts';
 import { signInAs } from '../support/sessions';
@@ -18,6 +19,13 @@ describe('syncing alerts', () => {
   it('takes no session for a user who has no alerts', async () => {
     await syncAlerts();
     expect(app.server.getRequests('POST /auth/guest')).toEqual([]);
+  });
+
+  it('recovers a guest’s alerts after a reinstall that keeps the keychain', async () => {
+    const { id } = await saveAndSyncAlert();
+    await Promise.all([useAlertsStore.clear(), useSessionStore.clear()]);
+    await syncAlerts();
+    expect(getAlerts()).toMatchObject([{ id }]);
   });
 
   it('keeps a refused alert, with the reason', async () => {
