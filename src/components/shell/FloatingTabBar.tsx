@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 
 import { AppText, Icon, Touchable } from '@/components/ui';
 import { getText } from '@/i18n';
@@ -31,7 +32,35 @@ export function useTabBarInset(): number {
   return useBarOffset() + BAR_HEIGHT + 16;
 }
 
-export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
+export function FloatingTabBar(props: BottomTabBarProps) {
+  return (
+    <>
+      <ContentFade />
+      <TabRow {...props} />
+    </>
+  );
+}
+
+/** Fades out the content that scrolls behind and below the bar. */
+function ContentFade() {
+  const { tw, colors } = useTheme();
+  const height = useTabBarInset();
+  return (
+    <View style={[tw('absolute inset-x-0 bottom-0'), { pointerEvents: 'none' }]}>
+      <Svg width="100%" height={height} aria-hidden>
+        <Defs>
+          <LinearGradient id="content-fade" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={colors.canvas} stopOpacity={0} />
+            <Stop offset="0.6" stopColor={colors.canvas} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height={height} fill="url(#content-fade)" />
+      </Svg>
+    </View>
+  );
+}
+
+function TabRow({ state, navigation }: BottomTabBarProps) {
   const { tw } = useTheme();
   const barOffset = useBarOffset();
   const [tabWidth, setTabWidth] = useState(0);
