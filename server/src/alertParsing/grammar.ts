@@ -22,8 +22,9 @@ const MAX_SUBJECT_TOKEN_COUNT = 7;
 const OTHER_REQUEST_PATTERN =
   /^(is(?! it possible)|are|has|have|when is|when 's|trade(?! desk)|get me) /;
 
-/** "my AAPL gain hits 20%" is about the user's position, not the listing's price. */
-const POSITION_PATTERN = /\bmy\b.*\b(gain|loss|losses|return|worth|value)\b/i;
+/** "my AAPL gain hits 20%" and "I'm up 20% on AAPL" are about the user's position, not the price. */
+const POSITION_PATTERN =
+  /\bmy\b.*\b(gain|loss|losses|return|worth|value)\b|\b(i|we)(['’]?m| are| go)? (up|down|gain|lose|make)\b/i;
 
 /** In "AAPL, NOW down 5%", the second ticker would otherwise pass as filler. */
 const TICKER_LIST_PATTERN = /\b(?!OK)[A-Z]{2,5}, ?[A-Z]{2,5}\b.*[a-z]/;

@@ -77,7 +77,7 @@ const DESCRIPTIVE_PHRASES = `${inflectVerbs(NEUTRAL_VERBS)}, gone, went, got, ha
   at some point,
   finally, actually, really, suddenly, again, back, then, all the way, so far, during, stock, share,
   shares, price, prices, priced, value, level, mark, threshold, barrier, milestone,
-  ${combinePhrases('my', 'target, price target')}, index, etf, per share, per coin, an ounce,
+  ${combinePhrases('my', 'target, price target')}, index, per share, per coin, an ounce,
   per ounce, a barrel, per barrel, each, exactly, percent, percentage`;
 
 const PREVIOUS_CLOSES = `yesterday, yesterday's close, yesterdays close, previous close, prev close,
@@ -155,8 +155,8 @@ export const VOCABULARY = buildPhraseTable<Meaning>([
     opens, ends, finishes, settles, gaps, after, before, premarket, pre market, overnight, tomorrow, week, weeks, weekly,
     month, months, monthly, quarter, year, years, ytd, days, hour, hours, minute, minutes, monday,
     tuesday, wednesday, thursday, friday, from, since, volume, market, markets, cap, earnings,
-    revenue, dividend, average, high, highs, low, lows, peak, news, calls, puts, options, portfolio,
+    revenue, dividend, average, high, highs, low, lows, peak, news, calls, puts, options, etf, portfolio,
     watchlist, mine, stocks, tech, crypto, cash, bond, bonds, rate, rates, all, any, anything,
-    everything, something, what, why, how, did, does, will, was`,
+    everything, something, what, why, how, did, does, will, was, for a day, for one day`,
   ],
 ]);

@@ -32,6 +32,7 @@ const SENTENCES_BY_REASON = {
     'AAPL closes above 250',
     'AAPL above 250 after hours',
     'AAPL stays above 250',
+    'AAPL is above 250 for a day',
   ],
   'another measure': [
     'AAPL volume above 100m',
@@ -42,6 +43,8 @@ const SENTENCES_BY_REASON = {
     'AAPL falls below its 200 day average',
     'AAPL crosses its 50-day',
     'my AAPL gain hits 20%',
+    'tell me when I’m up 20% on AAPL',
+    'tell me if I lose $10 on AAPL',
     'Tesla sales drop 10%',
   ],
   'an order or another request': [
@@ -105,6 +108,7 @@ const SENTENCES_BY_REASON = {
     'when my portfolio drops 3%',
     'General above 55',
     'ZZZZ above 10',
+    'bitcoin ETF drops 5%',
     'above 3M',
   ],
 };
