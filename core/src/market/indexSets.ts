@@ -19,7 +19,7 @@ export interface IndexSetMember {
   readonly name: string;
 }
 
-export interface IndexSet {
+interface IndexSet {
   readonly name: string;
   /** At least six, most important first. */
   readonly members: readonly IndexSetMember[];

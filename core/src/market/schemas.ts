@@ -6,7 +6,7 @@ import { InstantSchema, IsoDateSchema } from '../time';
 export const MAX_SYMBOLS_PER_REQUEST = 200;
 export const MAX_SEARCH_QUERY_LENGTH = 20;
 
-export const MarketStateSchema = v.picklist(['open', 'closed', 'pre', 'post']);
+const MarketStateSchema = v.picklist(['open', 'closed', 'pre', 'post']);
 export type MarketState = v.InferOutput<typeof MarketStateSchema>;
 
 export const QuoteSchema = v.object({
@@ -56,7 +56,7 @@ export const QuoteDetailSchema = v.object({
 });
 export type QuoteDetail = v.InferOutput<typeof QuoteDetailSchema>;
 
-export const SymbolMatchSchema = v.object({
+const SymbolMatchSchema = v.object({
   symbol: v.string(),
   name: v.string(),
   exchange: v.string(),
@@ -69,7 +69,7 @@ export const CHART_RANGES = ['1D', '5D', '1M', '6M', '1Y', '5Y'] as const;
 export const ChartRangeSchema = v.picklist(CHART_RANGES);
 export type ChartRange = (typeof CHART_RANGES)[number];
 
-export const BarSchema = v.object({
+const BarSchema = v.object({
   t: InstantSchema,
   o: DecimalSchema,
   h: DecimalSchema,
@@ -90,7 +90,7 @@ export const BarSeriesSchema = v.object({
 });
 export type BarSeries = v.InferOutput<typeof BarSeriesSchema>;
 
-export const TradingSessionSchema = v.object({
+const TradingSessionSchema = v.object({
   date: IsoDateSchema,
   preOpen: InstantSchema,
   open: InstantSchema,

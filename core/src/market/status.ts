@@ -1,7 +1,7 @@
 import type { Instant } from '../time';
 import type { MarketState, MarketStatus } from './schemas';
 
-export interface CurrentMarketState {
+interface CurrentMarketState {
   readonly state: MarketState;
   readonly nextState: MarketState;
   readonly nextChange: Instant;

@@ -21,7 +21,7 @@ export interface TimeTick {
   readonly label: string;
 }
 
-export function isIntraday({ range }: BarSeries): boolean {
+function isIntraday({ range }: BarSeries): boolean {
   return range === '1D' || range === '5D';
 }
 

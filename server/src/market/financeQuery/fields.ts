@@ -9,7 +9,7 @@ const MAX_UNIX_SECONDS = 2 ** 33;
 const MAX_TEXT_LENGTH = 300;
 
 /** The vendor widens 32-bit floats, so 291.13 arrives as 291.1300048828125. */
-export function removeFloatNoise(value: number): Decimal {
+function removeFloatNoise(value: number): Decimal {
   for (let digits = 1; digits <= MAX_FLOAT32_DIGITS && !Number.isInteger(value); digits++) {
     const candidate = Number(value.toPrecision(digits));
     if (Math.fround(candidate) === value) return new Big(candidate).toFixed();
