@@ -51,7 +51,9 @@ CREATE TABLE portfolio_snapshots (
   value numeric NOT NULL,
   -- The change since the account's previous snapshot that price moves do not explain.
   estimated_flow numeric NOT NULL,
-  -- The net money in since that snapshot, resolved from `estimated_flow` and the activities.
+  -- The first value of positions that had no price when the account was linked.
+  opening_flow numeric NOT NULL DEFAULT 0,
+  -- The net money in since the previous snapshot, resolved from the two above and the activities.
   flow numeric NOT NULL DEFAULT 0,
   is_flow_estimated boolean NOT NULL DEFAULT false,
   PRIMARY KEY (user_id, date, account_id)

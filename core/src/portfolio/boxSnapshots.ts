@@ -3,7 +3,13 @@ import { Big } from 'big.js';
 import type { Decimal } from '../decimal';
 import type { IsoDate } from '../time';
 import { groupItems } from './grouping';
-import { convertAmount, roundMoney, sumIfComplete, type ExchangeRates } from './money';
+import {
+  convertAmount,
+  divideAmount,
+  roundMoney,
+  sumIfComplete,
+  type ExchangeRates,
+} from './money';
 import type { MarketPrices, SyncedAccount } from './types';
 
 /** A box trades at a discount to its payoff. A cost outside these bounds has the wrong unit. */
@@ -19,7 +25,8 @@ interface BoxSnapshot {
 
 interface BoxAmounts {
   readonly expiry: IsoDate;
-  readonly value: Decimal;
+  /** Null for a box that has had no value since its account was linked. */
+  readonly value: Decimal | null;
   readonly cost: Decimal | null;
   readonly payoff: Big;
 }
@@ -34,13 +41,13 @@ export function computeBoxSnapshots(
   const currentBoxes = sumBoxAmounts(current, rates);
   const heldSnapshots = [...currentBoxes].map(([groupId, box]) => ({
     groupId,
-    value: box.value,
+    value: box.value ?? roundMoney(0),
     flow: computePurchase(previousBoxes.get(groupId), box),
   }));
   const closedSnapshots = [...previousBoxes]
     .filter(([groupId]) => !currentBoxes.has(groupId))
     .map(([groupId, box]) => {
-      const proceeds = box.expiry <= sessionDate ? box.payoff : new Big(box.value);
+      const proceeds = box.expiry <= sessionDate ? box.payoff : new Big(box.value ?? 0);
       return { groupId, value: roundMoney(0), flow: roundMoney(proceeds.neg()) };
     });
   return [...heldSnapshots, ...closedSnapshots];
@@ -57,7 +64,7 @@ function sumBoxAmounts(account: SyncedAccount, rates: ExchangeRates): Map<string
     if (payoff.eq(0)) continue;
     boxes.set(box.id, {
       expiry: box.expiry,
-      value: sumInAccountCurrency(legs.map((leg) => leg.lastKnownValue)) ?? roundMoney(0),
+      value: sumInAccountCurrency(legs.map((leg) => leg.lastKnownValue)),
       cost: sumInAccountCurrency(legs.map((leg) => leg.costBasis)),
       payoff,
     });
@@ -70,6 +77,6 @@ function computePurchase(previous: BoxAmounts | undefined, current: BoxAmounts):
   const costRatio = Number(cost) / payoff.toNumber();
   const isCostPlausible = costRatio >= MIN_COST_TO_PAYOFF && costRatio <= MAX_COST_TO_PAYOFF;
   if (!previous && cost && isCostPlausible) return cost;
-  const addedPayoff = payoff.minus(previous?.payoff ?? 0);
-  return roundMoney(addedPayoff.times(value).div(payoff));
+  const addedPayoff = previous?.value ? payoff.minus(previous.payoff) : payoff;
+  return divideAmount(addedPayoff.times(value ?? 0), payoff);
 }

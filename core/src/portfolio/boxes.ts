@@ -1,8 +1,9 @@
 import { Big } from 'big.js';
 
+import { sumDecimals } from '../decimal';
 import { groupItems } from './grouping';
 import { roundMoney } from './money';
-import type { Box, OptionContract, ReportedPosition } from './types';
+import type { Box, BoxedPosition, OptionContract, ReportedPosition } from './types';
 
 interface OptionLeg extends OptionContract {
   readonly position: ReportedPosition;
@@ -10,28 +11,37 @@ interface OptionLeg extends OptionContract {
   readonly multiplier: Big;
 }
 
-/** A call and the opposite quantity of the put with the same strike. */
+/** `quantity` calls, and the opposite quantity of puts with the same strike. */
 interface SyntheticForward {
   readonly call: OptionLeg;
   readonly put: OptionLeg;
+  readonly quantity: Big;
 }
 
-/** Maps each box leg among one account's `positions` to its box. */
-export function detectBoxes(
+/** Two forwards with opposite quantities make a box. */
+type ForwardPair = readonly [low: SyntheticForward, high: SyntheticForward];
+
+/** Sets the `box` of one account's `positions`. A leg that boxes share is divided among them. */
+export function assignBoxes(
   accountId: string,
   positions: readonly ReportedPosition[],
-): Map<ReportedPosition, Box> {
+): BoxedPosition[] {
   const legsBySeries = groupItems(positions.flatMap(toOptionLegs), getSeriesKey);
-  const boxByPosition = new Map<ReportedPosition, Box>();
-  for (const legs of legsBySeries.values()) {
-    for (const [low, high] of pairOppositeForwards(findSyntheticForwards(legs))) {
-      const box = buildBox(accountId, low.call, high.call);
-      for (const leg of [low.call, low.put, high.call, high.put]) {
-        boxByPosition.set(leg.position, box);
-      }
-    }
-  }
-  return boxByPosition;
+  const boxLegs = [...legsBySeries.values()]
+    .flatMap((legs) => pairForwards(findSyntheticForwards(legs)))
+    .flatMap((pair) => {
+      const box = buildBox(accountId, pair);
+      return pair.flatMap(({ call, put, quantity }) => [
+        { position: call.position, quantity, box },
+        { position: put.position, quantity: quantity.neg(), box },
+      ]);
+    });
+
+  return positions.flatMap((position): BoxedPosition[] => {
+    const legs = boxLegs.filter((leg) => leg.position === position);
+    if (legs.length === 0) return [{ ...position, box: null }];
+    return legs.map(({ quantity, box }) => ({ ...position, quantity: quantity.toFixed(), box }));
+  });
 }
 
 function toOptionLegs(position: ReportedPosition): OptionLeg[] {
@@ -52,39 +62,58 @@ function findSyntheticForwards(legs: readonly OptionLeg[]): SyntheticForward[] {
     .sort((a, b) => new Big(a.strike).cmp(b.strike))
     .flatMap((call) => {
       const put = puts.find(({ strike }) => new Big(strike).eq(call.strike));
-      return put && isOppositeQuantity(call, put) ? [{ call, put }] : [];
+      return put && isBalanced([call, put]) ? [{ call, put, quantity: call.quantity }] : [];
     });
 }
 
-function pairOppositeForwards(
-  forwards: readonly SyntheticForward[],
-): [SyntheticForward, SyntheticForward][] {
-  const pairs: [SyntheticForward, SyntheticForward][] = [];
+/** Pairs equal sizes first. The others are divided only if that leaves no contract unmatched. */
+function pairForwards(forwards: readonly SyntheticForward[]): ForwardPair[] {
+  const pairs: ForwardPair[] = [];
   let unpaired: SyntheticForward[] = [];
   for (const high of forwards) {
-    const low = unpaired.find(({ call }) => isOppositeQuantity(call, high.call));
+    const low = unpaired.filter((forward) => isBalanced([forward, high])).at(-1);
     if (low) pairs.push([low, high]);
-    unpaired = low ? unpaired.filter((forward) => forward !== low) : [high, ...unpaired];
+    unpaired = low ? unpaired.filter((forward) => forward !== low) : [...unpaired, high];
   }
-  return pairs;
+  return isBalanced(unpaired) ? [...pairs, ...divideIntoPairs(unpaired)] : pairs;
 }
 
-function isOppositeQuantity(a: OptionLeg, b: OptionLeg): boolean {
-  return a.quantity.plus(b.quantity).eq(0);
+/** A brokerage reports boxes that share a strike as one larger position at that strike. */
+function divideIntoPairs(forwards: readonly SyntheticForward[]): ForwardPair[] {
+  const [low, ...higher] = forwards.filter(({ quantity }) => !quantity.eq(0));
+  const high = higher.find(({ quantity }) => quantity.gt(0) !== low?.quantity.gt(0));
+  if (!low || !high) return [];
+
+  const quantity = low.quantity.abs().lt(high.quantity.abs()) ? low.quantity : high.quantity.neg();
+  const pair: ForwardPair = [
+    { ...low, quantity },
+    { ...high, quantity: quantity.neg() },
+  ];
+  const remaining = [
+    { ...low, quantity: low.quantity.minus(quantity) },
+    ...higher.map((forward) =>
+      forward === high ? { ...high, quantity: high.quantity.plus(quantity) } : forward,
+    ),
+  ];
+  return [pair, ...divideIntoPairs(remaining)];
+}
+
+function isBalanced(items: readonly { readonly quantity: Big }[]): boolean {
+  return sumDecimals(items.map(({ quantity }) => quantity)).eq(0);
 }
 
 /** The id omits quantities and prices, so that an exclusion survives syncs and resizing. */
-function buildBox(accountId: string, lowCall: OptionLeg, highCall: OptionLeg): Box {
-  const lowStrike = new Big(lowCall.strike).toFixed();
-  const highStrike = new Big(highCall.strike).toFixed();
+function buildBox(accountId: string, [low, high]: ForwardPair): Box {
+  const lowStrike = new Big(low.call.strike).toFixed();
+  const highStrike = new Big(high.call.strike).toFixed();
   const width = new Big(highStrike).minus(lowStrike);
   return {
-    id: [accountId, getSeriesKey(lowCall), lowStrike, highStrike].join('_'),
+    id: [accountId, getSeriesKey(low.call), lowStrike, highStrike].join('_'),
     accountId,
-    underlying: lowCall.underlying,
-    expiry: lowCall.expiry,
+    underlying: low.call.underlying,
+    expiry: low.call.expiry,
     lowStrike,
     highStrike,
-    payoff: roundMoney(width.times(lowCall.multiplier).times(lowCall.quantity)),
+    payoff: roundMoney(width.times(low.call.multiplier).times(low.quantity)),
   };
 }

@@ -1,19 +1,20 @@
 import { Big } from 'big.js';
 
 import type { Decimal } from '../decimal';
-import { isPossibleSplit } from '../market/splits';
 import { DAY_MS, type IsoDate } from '../time';
-import { roundMoney, sumMoney, type ExchangeRates } from './money';
-import { getSecurityKey } from './positions';
-import type { Position, SyncedAccount } from './types';
+import { roundMoney } from './money';
 
 // Balances change at once, but activities arrive a day or more later and can carry a neighboring
 // date. Each sync therefore estimates its flow, and reported activities replace the estimate.
 
 /** Smaller unexplained changes are usually dividends, fees or price moves around a trade. */
-const MIN_ESTIMATE_FRACTION = 0.005;
+const MIN_PENDING_FRACTION = 0.005;
+
+/** An estimate that no activity can replace stays only if it is too large for income or a fee. */
+const MIN_PERMANENT_FRACTION = 0.1;
+
 const MAX_REPORTING_DELAY_DAYS = 6;
-const NEIGHBOR_OFFSETS = [1, -1, 2, -2, 3, -3, 4, -4];
+const NEARBY_OFFSETS = [0, 1, -1, 2, -2, 3, -3, 4, -4];
 
 /** The bounds within which a balance change, divided by an activity's amount, matches it. */
 const MIN_MATCH_RATIO = 0.5;
@@ -31,6 +32,7 @@ export interface FlowEstimate {
   readonly date: IsoDate;
   readonly value: Decimal;
   readonly estimatedFlow: Decimal;
+  readonly openingFlow: Decimal;
 }
 
 interface ResolvedFlow {
@@ -42,98 +44,106 @@ interface ResolvedFlow {
 interface LedgerDay extends FlowEstimate {
   /** The part of `estimatedFlow` that no activity explains. */
   unexplained: Big;
-  transferred: Big;
+  knownFlow: Big;
   readonly activities: Activity[];
 }
 
-/** The change in value between two syncs that price moves do not explain. */
-export function estimateFlow(
-  previous: SyncedAccount,
-  current: SyncedAccount,
-  rates: ExchangeRates,
-): Decimal {
-  const currentByKey = new Map(current.positions.map((item) => [getSecurityKey(item), item]));
-  function sumAccount(account: SyncedAccount): Decimal {
-    const values = account.positions.map((position) => ({
-      currency: position.currency,
-      amount: valueAtCurrentPrice(position, currentByKey.get(getSecurityKey(position))),
-    }));
-    return sumMoney([...account.cash, ...values], current.currency, rates).total;
-  }
-  return roundMoney(new Big(sumAccount(current)).minus(sumAccount(previous)));
-}
-
-/** The flow of each of one account's snapshots. Both lists are oldest first. */
+/**
+ * The flow of each of one account's snapshots. Both lists are oldest first. `isFinal` means that
+ * the account is being removed, so no more activities will arrive.
+ */
 export function resolveFlows(
   estimates: readonly FlowEstimate[],
   activities: readonly Activity[],
-  today: IsoDate,
+  { isFinal }: { readonly isFinal: boolean },
 ): ResolvedFlow[] {
-  const days: LedgerDay[] = estimates.map((estimate) => ({
-    ...estimate,
-    unexplained: new Big(estimate.estimatedFlow),
-    transferred: new Big(0),
-    activities: [],
-  }));
+  const days = buildLedger(estimates, activities);
 
-  // The opening balance may already include the link date's activities, so they are matched last.
-  const linkDate = days[0]?.date ?? today;
-  const orderedActivities = [
-    ...activities.filter(({ date }) => date > linkDate),
-    ...activities.filter(({ date }) => date === linkDate),
-  ];
-  for (const activity of orderedActivities) {
-    const day = findActivityDay(days, activity);
-    if (!day) continue;
-    day.activities.push(activity);
-    if (activity.amount === null || activity.kind === 'trade') continue;
-    day.unexplained = day.unexplained.minus(activity.amount);
-    if (activity.kind === 'transfer') day.transferred = day.transferred.plus(activity.amount);
+  function shouldUseEstimate(day: LedgerDay): boolean {
+    if (day.activities.some(isUnvaluedTransfer)) return true;
+    if (day.activities.some(({ kind }) => kind !== 'income')) return false;
+    const isRecent = isWithinReportingDelay(day.date, days.at(-1)?.date ?? day.date);
+    if (isRecent && !isFinal) return exceedsFraction(day, MIN_PENDING_FRACTION);
+    // Some brokerages report no activities at all.
+    const isUnreported = isRecent || activities.length === 0;
+    return isUnreported && exceedsFraction(day, MIN_PERMANENT_FRACTION);
   }
 
   return days.map((day) => {
-    // Some brokerages report no activities at all.
-    const isReportPending = activities.length === 0 || isWithinReportingDelay(day.date, today);
-    const isEstimated = shouldUseEstimate(day, isReportPending);
-    const flow = isEstimated ? day.transferred.plus(day.unexplained) : day.transferred;
+    const isEstimated = shouldUseEstimate(day);
+    const flow = isEstimated ? day.knownFlow.plus(day.unexplained) : day.knownFlow;
     return { date: day.date, flow: roundMoney(flow), isEstimated };
   });
 }
 
-function valueAtCurrentPrice(position: Position, current: Position | undefined): Decimal {
-  const ownValue = position.lastKnownValue ?? '0';
-  if (!current?.lastKnownValue) return ownValue;
-  if (!position.quantity || !current.quantity || new Big(position.quantity).eq(current.quantity)) {
-    return current.lastKnownValue;
+function buildLedger(
+  estimates: readonly FlowEstimate[],
+  activities: readonly Activity[],
+): LedgerDay[] {
+  const days: LedgerDay[] = estimates.map((estimate) => ({
+    ...estimate,
+    unexplained: new Big(estimate.estimatedFlow),
+    knownFlow: new Big(estimate.openingFlow),
+    activities: [],
+  }));
+
+  // The opening balance may already include the link date's activities, so they are matched later.
+  const linkDate = days[0]?.date ?? '';
+  const orderedActivities = [
+    ...activities.filter(({ date }) => date > linkDate),
+    ...activities.filter(({ date }) => date === linkDate),
+  ];
+  for (const activity of orderedActivities.filter((item) => !isUnvaluedTransfer(item))) {
+    const day = findActivityDay(days, activity);
+    day?.activities.push(activity);
+    if (!day || activity.amount === null || activity.kind === 'trade') continue;
+    day.unexplained = day.unexplained.minus(activity.amount);
+    if (activity.kind === 'transfer') day.knownFlow = day.knownFlow.plus(activity.amount);
   }
-  if (position.price && current.price && isPossibleSplit(position.price, current.price)) {
-    return ownValue;
+  for (const activity of orderedActivities.filter(isUnvaluedTransfer)) {
+    findUnvaluedTransferDay(days, activity.date)?.activities.push(activity);
   }
-  return roundMoney(new Big(current.lastKnownValue).times(position.quantity).div(current.quantity));
+  return days;
 }
 
 /** The reported day, unless the balance moved by a similar amount on a nearby day instead. */
 function findActivityDay(days: readonly LedgerDay[], activity: Activity): LedgerDay | undefined {
-  const foundIndex = days.findIndex(({ date }) => date >= activity.date);
-  const reportedIndex = foundIndex === -1 ? days.length : foundIndex;
-  const reportedDay = days[reportedIndex];
+  const reportedDay = days.find(({ date }) => date >= activity.date);
   if (activity.kind === 'trade' || !Number(activity.amount)) return reportedDay;
 
   const getRatio = (day: LedgerDay): number => day.unexplained.toNumber() / Number(activity.amount);
   if (reportedDay && getRatio(reportedDay) >= MIN_MATCH_RATIO) return reportedDay;
-  const matchingDay = NEIGHBOR_OFFSETS.flatMap((offset) => days[reportedIndex + offset] ?? [])
-    .filter((day) => isWithinReportingDelay(day.date, activity.date))
-    .find((day) => getRatio(day) >= MIN_MATCH_RATIO && getRatio(day) <= MAX_MATCH_RATIO);
+  const matchingDay = listNearbyDays(days, activity.date).find(
+    (day) => getRatio(day) >= MIN_MATCH_RATIO && getRatio(day) <= MAX_MATCH_RATIO,
+  );
   return matchingDay ?? reportedDay;
 }
 
-function shouldUseEstimate(day: LedgerDay, isReportPending: boolean): boolean {
-  if (day.activities.some(({ kind, amount }) => kind === 'transfer' && amount === null))
-    return true;
-  const isSignificant = day.unexplained
-    .abs()
-    .gt(Math.abs(Number(day.value)) * MIN_ESTIMATE_FRACTION);
-  return isReportPending && isSignificant && day.activities.every(({ kind }) => kind === 'income');
+/** The nearby day with the largest unexplained change, preferring one that no trade can explain. */
+function findUnvaluedTransferDay(days: readonly LedgerDay[], date: IsoDate): LedgerDay | undefined {
+  const candidates = listNearbyDays(days, date)
+    .filter((day) => !day.activities.some(isUnvaluedTransfer))
+    .sort((a, b) => b.unexplained.abs().cmp(a.unexplained.abs()));
+  const dayWithoutTrades = candidates
+    .filter((day) => day.activities.every(({ kind }) => kind !== 'trade'))
+    .find((day) => exceedsFraction(day, MIN_PENDING_FRACTION));
+  return dayWithoutTrades ?? candidates[0];
+}
+
+/** Nearest first. */
+function listNearbyDays(days: readonly LedgerDay[], date: IsoDate): LedgerDay[] {
+  const reportedIndex = days.filter((day) => day.date < date).length;
+  return NEARBY_OFFSETS.flatMap((offset) => days[reportedIndex + offset] ?? []).filter(
+    (day) => day === days[reportedIndex] || isWithinReportingDelay(day.date, date),
+  );
+}
+
+function isUnvaluedTransfer({ kind, amount }: Activity): boolean {
+  return kind === 'transfer' && amount === null;
+}
+
+function exceedsFraction({ unexplained, value }: LedgerDay, fraction: number): boolean {
+  return unexplained.abs().gt(Math.abs(Number(value)) * fraction);
 }
 
 function isWithinReportingDelay(a: IsoDate, b: IsoDate): boolean {

@@ -1,4 +1,5 @@
 export { computeAllocation, getBoxLabels } from './allocation';
+export * from './balanceChanges';
 export * from './boxSnapshots';
 export * from './flows';
 export { createRateCursor, type AccountSnapshot, type DatedRate, type Snapshot } from './history';
@@ -11,7 +12,7 @@ export {
   type ExchangeRates,
 } from './money';
 export { valueReportedHoldings } from './positions';
-export { computeSnapshotValue, repricePosition } from './repricing';
+export { repricePosition } from './repricing';
 export * from './returns';
 export * from './schemas';
 export * from './sorting';

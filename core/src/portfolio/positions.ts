@@ -1,14 +1,38 @@
 import { Big } from 'big.js';
 
 import { sumDecimals, type Decimal } from '../decimal';
-import { detectBoxes } from './boxes';
-import { apportionAmount, convertAmount, roundMoney, sumMoney, type ExchangeRates } from './money';
+import { assignBoxes } from './boxes';
+import {
+  apportionAmount,
+  convertAmount,
+  divideAmount,
+  roundMoney,
+  sumMoney,
+  type ExchangeRates,
+} from './money';
 import type { Money } from './schemas';
-import type { Position, ReportedHoldings, ReportedPosition, SyncedAccount } from './types';
+import type {
+  BoxedPosition,
+  Position,
+  ReportedHoldings,
+  ReportedPosition,
+  SyncedAccount,
+} from './types';
 
 /** Identifies a security across accounts and syncs. */
 export function getSecurityKey({ quoteSymbol, symbol, currency }: ReportedPosition): string {
   return `${quoteSymbol ?? symbol}:${currency}`;
+}
+
+export function indexBySecurity(positions: readonly Position[]): Map<string, Position> {
+  return new Map(positions.map((position) => [getSecurityKey(position), position]));
+}
+
+/** What `quantity` units are worth at the last known price of `position`. */
+export function scaleLastKnownValue(position: Position, quantity: Decimal | null): Decimal | null {
+  const { lastKnownValue } = position;
+  if (!lastKnownValue || !quantity || !position.quantity) return lastKnownValue;
+  return divideAmount(new Big(lastKnownValue).times(quantity), position.quantity);
 }
 
 /** The value of `position` at `price`, or null when any factor is unknown. */
@@ -20,34 +44,35 @@ export function computePositionValue(
   return roundMoney(new Big(quantity).times(price).times(multiplier));
 }
 
-/** Values one account's report. `previousPositions` are those of its last sync. */
+/** Values one account's report. `previousPositions` are those of its last sync, if any. */
 export function valueReportedHoldings(
   accountId: string,
   report: ReportedHoldings,
-  previousPositions: readonly Position[],
+  previousPositions: readonly Position[] | undefined,
   rates: ExchangeRates,
 ): Pick<SyncedAccount, 'cash' | 'positions'> {
   const cash = report.cash.flatMap(({ currency, amount }) =>
     amount ? [{ currency, amount }] : [],
   );
-  const positions = listCountedPositions(report, cash);
+  const positions = assignBoxes(accountId, listCountedPositions(report, cash));
   const remainderValues = apportionRemainder(report.total, cash, positions, rates);
-  const boxes = detectBoxes(accountId, positions);
   // Three legs of a box can be worth many times the whole, so a box is valued whole or not at all.
-  const unpricedBoxes = positions
-    .filter(({ price }) => price === null)
-    .map((leg) => boxes.get(leg));
-  const previousByKey = new Map(previousPositions.map((item) => [getSecurityKey(item), item]));
+  const unpricedBoxes = positions.filter(({ price }) => price === null).map(({ box }) => box);
+  const previousByKey = previousPositions && indexBySecurity(previousPositions);
 
-  function valuePosition(position: ReportedPosition): Position {
-    const box = boxes.get(position) ?? null;
+  function findLastKnownValue(position: ReportedPosition): Decimal | null {
+    if (!previousByKey) return null;
+    const previous = previousByKey.get(getSecurityKey(position));
+    return previous ? scaleLastKnownValue(previous, position.quantity) : roundMoney(0);
+  }
+
+  function valuePosition(position: BoxedPosition): Position {
     const value =
-      box && unpricedBoxes.includes(box)
+      position.box && unpricedBoxes.includes(position.box)
         ? null
         : (remainderValues.get(position) ?? computePositionValue(position, position.price));
-    const lastKnownValue =
-      value ?? previousByKey.get(getSecurityKey(position))?.lastKnownValue ?? null;
-    return { ...position, box, value, lastKnownValue, costBasis: computeCost(position, value) };
+    const lastKnownValue = value ?? findLastKnownValue(position);
+    return { ...position, value, lastKnownValue, costBasis: computeCost(position, value) };
   }
   return { cash, positions: positions.map(valuePosition) };
 }

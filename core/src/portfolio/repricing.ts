@@ -2,9 +2,9 @@ import { Big } from 'big.js';
 
 import type { Decimal } from '../decimal';
 import { isPossibleSplit } from '../market/splits';
-import { roundMoney, sumMoney, toMajorUnit } from './money';
+import { roundMoney, toMajorUnit } from './money';
 import { computePositionValue } from './positions';
-import type { MarketPrices, Position, SessionQuote, SyncedAccount } from './types';
+import type { MarketPrices, Position, SessionQuote } from './types';
 
 /** Just under a 2-for-1 split, which a quote with an unadjusted previous close shows as a move. */
 const MAX_DAILY_PRICE_RATIO = 1.9;
@@ -34,15 +34,6 @@ export function repricePosition(position: Position, market: MarketPrices): Price
   const previousValue = Number(prevClose) > 0 ? computePositionValue(position, prevClose) : null;
   const dayGain = previousValue && roundMoney(new Big(value).minus(previousValue));
   return { ...position, price: last.amount, value, lastKnownValue: value, quote, dayGain };
-}
-
-/** The account's value for its daily snapshot, in its own currency and with every box included. */
-export function computeSnapshotValue(account: SyncedAccount, market: MarketPrices): Decimal {
-  const values = account.positions.map((position) => ({
-    currency: position.currency,
-    amount: repricePosition(position, market).lastKnownValue ?? '0',
-  }));
-  return sumMoney([...account.cash, ...values], account.currency, market.rates).total;
 }
 
 /** False after a split that the synced quantity does not reflect, and for a different security. */

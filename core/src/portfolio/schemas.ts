@@ -2,10 +2,11 @@ import * as v from 'valibot';
 
 import { DecimalSchema } from '../decimal';
 import { InstantSchema, IsoDateSchema } from '../time';
+import { APP_URL_SCHEME } from '../widgets/appLinks';
 
 /** The app route to which the linking portal redirects. */
 export const LINK_RETURN_PATH = 'portfolio';
-export const NATIVE_LINK_RETURN_URI = `tickpane://${LINK_RETURN_PATH}`;
+export const NATIVE_LINK_RETURN_URI = `${APP_URL_SCHEME}://${LINK_RETURN_PATH}`;
 
 const NullableDecimalSchema = v.nullable(DecimalSchema);
 

@@ -42,12 +42,18 @@ export interface Box extends Omit<BoxGroup, 'marketValue' | 'excluded'> {
   readonly payoff: Decimal;
 }
 
-export interface Position extends ReportedPosition {
+export interface BoxedPosition extends ReportedPosition {
+  readonly box: Box | null;
+}
+
+export interface Position extends BoxedPosition {
   readonly value: Decimal | null;
   readonly costBasis: Decimal | null;
-  /** Replaces a null `value` in the history, so that a missing price does not read as a loss. */
+  /**
+   * Replaces a null `value` in the history, so that a missing price does not read as a loss. Null
+   * only for a position that has had no value since its account was linked.
+   */
   readonly lastKnownValue: Decimal | null;
-  readonly box: Box | null;
 }
 
 export interface SyncedAccount {

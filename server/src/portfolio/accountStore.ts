@@ -1,6 +1,7 @@
 import type { IsoDate, SyncedAccount } from '@tickpane/core';
 
 import type { Queryable } from '../database/pool';
+import { updateFlows } from './snapshotStore';
 
 export interface StoredAccount extends SyncedAccount {
   readonly activitiesFetchedOn: IsoDate;
@@ -36,4 +37,23 @@ export async function saveAccount(
        ($3, $4, $5, $6, $7, $8, $9)`,
     [userId, id, connectionId, name, currency, ...holdingsJson, asOf, activitiesFetchedOn],
   );
+}
+
+/** The snapshots stay. Their flows are finalized first, because the activities do not stay. */
+export async function deleteAccounts(
+  transaction: Queryable,
+  connectionId: string,
+  { exceptIds }: { readonly exceptIds: readonly string[] },
+): Promise<void> {
+  const { rows } = await transaction.query<{ userId: string; id: string }>(
+    'SELECT user_id AS "userId", id FROM portfolio_accounts WHERE connection_id = $1 AND id <> ALL($2)',
+    [connectionId, exceptIds],
+  );
+  for (const { userId, id } of rows) {
+    await updateFlows(transaction, userId, id, { isFinal: true });
+    await transaction.query('DELETE FROM portfolio_accounts WHERE user_id = $1 AND id = $2', [
+      userId,
+      id,
+    ]);
+  }
 }

@@ -36,7 +36,7 @@ export interface ReportedActivity extends Activity {
   readonly currency: string | null;
 }
 
-interface ActivityPage {
+export interface ActivityPage {
   readonly activities: readonly ReportedActivity[];
   readonly nextOffset: number | null;
 }

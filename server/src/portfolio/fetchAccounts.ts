@@ -4,9 +4,15 @@ import { toInstant, type Instant, type IsoDate, type ReportedHoldings } from '@t
 import type { ServerContext } from '../context';
 import { addDays } from '../market/holidays';
 import type { StoredAccount } from './accountStore';
-import type { BrokerageCredentials, ReportedAccount, ReportedActivity } from './brokerage';
+import type {
+  ActivityPage,
+  BrokerageCredentials,
+  ReportedAccount,
+  ReportedActivity,
+} from './brokerage';
 import { callBrokerage } from './callBrokerage';
 import type { ConnectionRecord } from './connectionStore';
+import type { ActivityBatch } from './snapshotStore';
 
 /** Brokerages add and correct activities after the fact, so this many days are read again. */
 const ACTIVITY_OVERLAP_DAYS = 30;
@@ -20,12 +26,6 @@ interface SyncRequest {
   readonly storedAccounts: readonly StoredAccount[];
   /** The calendar date in New York. */
   readonly today: IsoDate;
-}
-
-export interface ActivityBatch {
-  /** `items` replaces every stored activity from this date on. */
-  readonly startDate: IsoDate;
-  readonly items: readonly ReportedActivity[];
 }
 
 export interface FetchedAccount extends ReportedHoldings {
@@ -81,7 +81,8 @@ async function fetchReadyAccounts(
   if (accounts.length === 0 || accounts.some(({ isReady }) => !isReady)) {
     throw new AccountsNotReadyError('SnapTrade has not loaded the accounts of the connection');
   }
-  return accounts;
+  // Accounts with equal identities get their ids by order, so the order must be stable.
+  return accounts.toSorted((a, b) => a.id.localeCompare(b.id));
 }
 
 async function fetchHoldings(
@@ -121,18 +122,16 @@ async function fetchActivities(
   credentials: BrokerageCredentials,
   externalAccountId: string,
   startDate: IsoDate,
-  offset = 0,
 ): Promise<ActivityBatch> {
-  const { activities, nextOffset } = await callBrokerage(context, (api) =>
-    api.listActivities(credentials, externalAccountId, { startDate, offset }),
-  );
-  if (nextOffset === null) return { startDate, items: activities };
-  const rest = await fetchActivities(
-    context,
-    credentials,
-    externalAccountId,
-    startDate,
-    nextOffset,
-  );
-  return { startDate, items: [...activities, ...rest.items] };
+  const items: ReportedActivity[] = [];
+  let offset: number | null = 0;
+  while (offset !== null) {
+    const range = { startDate, offset };
+    const page: ActivityPage = await callBrokerage(context, (api) =>
+      api.listActivities(credentials, externalAccountId, range),
+    );
+    items.push(...page.activities);
+    offset = page.nextOffset;
+  }
+  return { startDate, items };
 }

@@ -14,10 +14,6 @@ const SyncPayloadSchema = v.object({ connectionId: v.string() });
 
 export const portfolioFeature: Feature = {
   registerRoutes(app, context) {
-    // A copy in the phone's HTTP cache would survive sign-out and deletion.
-    app.addHook('onRequest', async (_request, reply) => {
-      void reply.header('cache-control', 'no-store');
-    });
     registerPortfolioRoutes(app, context);
     registerBrokerageRoutes(app, context);
   },

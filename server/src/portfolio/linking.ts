@@ -3,6 +3,7 @@ import { MINUTE_MS, toInstant } from '@tickpane/core';
 import type { ServerContext } from '../context';
 import { runInTransaction, type Queryable } from '../database/pool';
 import { deletePortfolioDigest } from '../digests/portfolioDigestStore';
+import { deleteAccounts } from './accountStore';
 import { BrokerageError, type BrokerageCredentials, type ReportedConnection } from './brokerage';
 import { callBrokerage } from './callBrokerage';
 import { listConnections, lockPortfolio, queueSync, requireConnection } from './connectionStore';
@@ -79,9 +80,7 @@ export async function disconnectBrokerage(
     const isLastConnection = (await listConnections(transaction, userId)).length === 1;
     if (!externalUserId || isLastConnection) return deletePortfolioData(transaction, userId);
 
-    await transaction.query('DELETE FROM portfolio_accounts WHERE connection_id = $1', [
-      connectionId,
-    ]);
+    await deleteAccounts(transaction, connectionId, { exceptIds: [] });
     // Another connection may report the same accounts, so the remaining ones become due.
     await transaction.query(
       `UPDATE brokerage_connections SET next_sync_at = $2 WHERE user_id = $1 AND state = 'active'`,

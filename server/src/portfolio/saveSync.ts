@@ -8,7 +8,7 @@ import {
 
 import type { Queryable } from '../database/pool';
 import { deletePortfolioDigest } from '../digests/portfolioDigestStore';
-import { listAccounts, saveAccount } from './accountStore';
+import { deleteAccounts, listAccounts, saveAccount } from './accountStore';
 import { lockPortfolio, type ConnectionRecord } from './connectionStore';
 import type { FetchedAccount } from './fetchAccounts';
 import { replaceActivities, saveSnapshots, updateFlows } from './snapshotStore';
@@ -41,10 +41,8 @@ export async function saveSync(transaction: Queryable, result: SyncResult): Prom
   );
   if (hasNewAccount) await deletePortfolioDigest(transaction, connection.userId);
 
-  await transaction.query(
-    'DELETE FROM portfolio_accounts WHERE connection_id = $1 AND id <> ALL($2)',
-    [connection.id, accounts.map(({ id }) => id)],
-  );
+  const reportedIds = accounts.map(({ id }) => id);
+  await deleteAccounts(transaction, connection.id, { exceptIds: reportedIds });
   for (const fetched of accounts) {
     const previous = storedAccounts.find(({ id }) => id === fetched.id);
     // An account that is linked twice stays with its first connection while that one works.
@@ -64,11 +62,11 @@ async function saveFetchedAccount(
   const { id, name, currency, asOf, activities } = fetched;
   if (!previous && !activities) throw new Error(`Account ${id} was removed during its sync`);
 
-  const holdings = valueReportedHoldings(id, fetched, previous?.positions ?? [], market.rates);
+  const holdings = valueReportedHoldings(id, fetched, previous?.positions, market.rates);
   const account = { id, connectionId: connection.id, name, currency, asOf, ...holdings };
 
   await saveAccount(transaction, userId, account, today);
   if (activities) await replaceActivities(transaction, userId, account, activities, market.rates);
   await saveSnapshots(transaction, userId, previous, account, market);
-  await updateFlows(transaction, userId, id, today);
+  await updateFlows(transaction, userId, id, { isFinal: false });
 }

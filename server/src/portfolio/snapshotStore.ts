@@ -1,5 +1,6 @@
 import {
   computeBoxSnapshots,
+  computeOpeningFlow,
   computeSnapshotValue,
   convertAmount,
   createRateCursor,
@@ -14,8 +15,14 @@ import {
 } from '@tickpane/core';
 
 import type { Queryable } from '../database/pool';
-import type { ActivityBatch } from './fetchAccounts';
+import type { ReportedActivity } from './brokerage';
 import { listExchangeRates } from './marketPrices';
+
+export interface ActivityBatch {
+  /** `items` replaces every stored activity from this date on. */
+  readonly startDate: IsoDate;
+  readonly items: readonly ReportedActivity[];
+}
 
 /** Each sync of a session overwrites that session's values and adds to its flows. */
 export async function saveSnapshots(
@@ -26,14 +33,16 @@ export async function saveSnapshots(
   market: MarketPrices,
 ): Promise<void> {
   const key = [userId, account.id, market.sessionDate];
-  const estimatedFlow = previous ? estimateFlow(previous, account, market.rates) : '0';
+  const estimatedFlow = previous ? estimateFlow(previous, account, market) : '0';
+  const openingFlow = previous ? computeOpeningFlow(previous, account, market.rates) : '0';
   await transaction.query(
     `INSERT INTO portfolio_snapshots AS saved
-       (user_id, account_id, date, currency, value, estimated_flow)
-     VALUES ($1, $2, $3, $4, $5, $6)
+       (user_id, account_id, date, currency, value, estimated_flow, opening_flow)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)
      ON CONFLICT (user_id, date, account_id) DO UPDATE
-     SET currency = $4, value = $5, estimated_flow = saved.estimated_flow + $6`,
-    [...key, account.currency, computeSnapshotValue(account, market), estimatedFlow],
+     SET currency = $4, value = $5, estimated_flow = saved.estimated_flow + $6,
+         opening_flow = saved.opening_flow + $7`,
+    [...key, account.currency, computeSnapshotValue(account, market), estimatedFlow, openingFlow],
   );
   await transaction.query(
     `INSERT INTO portfolio_group_snapshots AS saved
@@ -89,11 +98,11 @@ export async function updateFlows(
   transaction: Queryable,
   userId: string,
   accountId: string,
-  today: IsoDate,
+  options: { readonly isFinal: boolean },
 ): Promise<void> {
   const estimates = await transaction.query<FlowEstimate>(
-    `SELECT date, value, estimated_flow AS "estimatedFlow" FROM portfolio_snapshots
-     WHERE user_id = $1 AND account_id = $2 ORDER BY date`,
+    `SELECT date, value, estimated_flow AS "estimatedFlow", opening_flow AS "openingFlow"
+     FROM portfolio_snapshots WHERE user_id = $1 AND account_id = $2 ORDER BY date`,
     [userId, accountId],
   );
   const activities = await transaction.query<Activity>(
@@ -106,6 +115,6 @@ export async function updateFlows(
      FROM json_to_recordset($3) AS resolved (date date, flow numeric, "isEstimated" boolean)
      WHERE user_id = $1 AND account_id = $2 AND saved.date = resolved.date
        AND (saved.flow, is_flow_estimated) <> (resolved.flow, "isEstimated")`,
-    [userId, accountId, JSON.stringify(resolveFlows(estimates.rows, activities.rows, today))],
+    [userId, accountId, JSON.stringify(resolveFlows(estimates.rows, activities.rows, options))],
   );
 }

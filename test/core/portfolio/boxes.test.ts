@@ -23,6 +23,15 @@ function changeFirstLeg(changes, contractChanges = {}) {
   return [{ ...first, ...changes, contract: { ...first.contract, ...contractChanges } }, ...others];
 }
 
+/** Priced so that each 100 points between two strikes are worth 9,800. */
+function buildForward(strike, quantity) {
+  const putPrice = 100 + ((strike - 5000) * 98) / 100;
+  return [
+    buildOption('call', strike, quantity, 300),
+    buildOption('put', strike, -quantity, putPrice),
+  ];
+}
+
 describe('a box', () => {
   it.each([
     ['bought', 1, '9800.00', '49800.00'],
@@ -69,6 +78,10 @@ describe('box detection', () => {
     ['an iron condor', ironCondor],
     ['three legs', buildBoxLegs().slice(1)],
     ['unmatched quantities', changeFirstLeg({ quantity: '2' })],
+    [
+      'one strike with more contracts than the other',
+      [...buildForward(5000, 2), ...buildForward(5100, -1)],
+    ],
     ['two multipliers', changeFirstLeg({ multiplier: '10' })],
     ['two expiries', changeFirstLeg({}, { expiry: '2028-01-21' })],
     ['two underlyings', changeFirstLeg({}, { underlying: 'NDX' })],
@@ -97,6 +110,36 @@ describe('box detection', () => {
   });
 });
 
+describe('two boxes that share a strike', () => {
+  const buildLegs = (quantities) =>
+    quantities.flatMap((quantity, index) => buildForward(5000 + index * 100, quantity));
+
+  it.each([
+    ['low', [2, -1, -1], ['5000/5100 9800.00', '5000/5200 19600.00']],
+    ['high', [-1, -2, 3], ['5000/5200 -19600.00', '5100/5200 -19600.00']],
+    ['middle', [1, -2, 1], ['5000/5100 9800.00', '5100/5200 -9800.00']],
+  ])('are two groups when it is the %s one', (_name, quantities, expected) => {
+    const { groups } = valueBoxPortfolio(buildLegs(quantities));
+    const labels = groups.map((box) => `${box.lowStrike}/${box.highStrike} ${box.marketValue}`);
+    expect(labels).toEqual(expected);
+  });
+
+  it('are excluded separately', () => {
+    expect(valueBoxPortfolio(buildLegs([2, -1, -1]), [BOX_ID]).total).toBe('59600.00');
+  });
+
+  it('leave the first box unchanged when the second is bought', () => {
+    const [previous, current] = [
+      [1, -1],
+      [3, -1, -2],
+    ].map((quantities) => buildSyncedAccount({ positions: buildLegs(quantities) }));
+    expect(computeBoxSnapshots(previous, current, buildMarket())).toMatchObject([
+      { groupId: BOX_ID, value: '9800.00', flow: '0.00' },
+      { value: '39200.00', flow: '39200.00' },
+    ]);
+  });
+});
+
 describe('the daily record of a box', () => {
   function computeSnapshot(previousLegs, currentLegs, sessionDate?) {
     const [previous, current] = [previousLegs, currentLegs].map((positions) =>
@@ -122,6 +165,10 @@ describe('the daily record of a box', () => {
 
   it('opens with the value when costs are reported per contract', () => {
     expect(computeSnapshot([], addCosts([29_900, 24_000, 19_000, 15_200])).flow).toBe('9800.00');
+  });
+
+  it('opens with its first value when it had no price at linking', () => {
+    expect(computeSnapshot(changeFirstLeg({ price: null }), buildBoxLegs()).flow).toBe('9800.00');
   });
 
   it('counts added contracts', () => {

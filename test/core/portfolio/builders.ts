@@ -70,7 +70,7 @@ export function buildSyncedAccount({
     cash: [{ currency, amount: cash === null ? null : String(cash) }],
     positions,
   };
-  const holdings = valueReportedHoldings(id, report, previous?.positions ?? [], {});
+  const holdings = valueReportedHoldings(id, report, previous?.positions, {});
   return {
     id,
     connectionId: 'connection',

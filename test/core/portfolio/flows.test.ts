@@ -1,39 +1,26 @@
-import { estimateFlow, resolveFlows } from '@tickpane/core';
+import { resolveFlows } from '@tickpane/core';
 import { describe, expect, it } from 'vitest';
 
-import { buildShares, buildSyncedAccount } from './builders';
+const DATES = ['2027-01-04', '2027-01-05', '2027-01-06', '2027-01-07', '2027-02-01'];
+const buildActivity = (dayIndex, kind, amount) => ({ date: DATES[dayIndex], kind, amount });
+const EARLIER_INTEREST = buildActivity(0, 'income', '1');
 
-describe('estimateFlow', () => {
-  const buildHolder = (cash, quantity, price) =>
-    buildSyncedAccount({ cash, positions: [buildShares('A', quantity, price)] });
+/** The flows of an account of 20,000. */
+function listFlows(estimatedFlows, activities, options = { isFinal: false }) {
+  const estimates = estimatedFlows.map((flow, index) => ({
+    date: DATES[index],
+    value: '20000',
+    estimatedFlow: String(flow),
+    openingFlow: '0',
+  }));
+  return resolveFlows(estimates, activities, options).map(({ flow }) => Number(flow));
+}
 
-  it.each([
-    ['a price move', buildHolder(1000, 100, 110), '0.00'],
-    ['a deposit during a price move', buildHolder(6000, 100, 110), '5000.00'],
-    ['a withdrawal', buildHolder(200, 100, 100), '-800.00'],
-    ['a purchase', buildHolder(0, 110, 100), '0.00'],
-    ['a sale of everything', buildHolder(11_000, 0, 100), '0.00'],
-    ['shares transferred in', buildHolder(1000, 150, 102), '5100.00'],
-    ['a split', buildHolder(1000, 1000, 10), '0.00'],
-  ])('is right for %s', (_name, current, expected) => {
-    expect(estimateFlow(buildHolder(1000, 100, 100), current, {})).toBe(expected);
-  });
-});
+function listFlowsWeeksLater(estimatedFlows, activities) {
+  return listFlows([...estimatedFlows, 0], activities).slice(0, -1);
+}
 
 describe('resolveFlows', () => {
-  const DATES = ['2027-01-04', '2027-01-05', '2027-01-06', '2027-01-07'];
-  const buildActivity = (dayIndex, kind, amount) => ({ date: DATES[dayIndex], kind, amount });
-  const EARLIER_INTEREST = buildActivity(0, 'income', '1');
-
-  function listFlows(estimatedFlows, activities, today = DATES[3]) {
-    const estimates = DATES.map((date, index) => ({
-      date,
-      value: '20000',
-      estimatedFlow: String(estimatedFlows[index]),
-    }));
-    return resolveFlows(estimates, activities, today).map(({ flow }) => Number(flow));
-  }
-
   it('uses the estimate until the activity arrives', () => {
     expect(listFlows([0, 0, 0, 5000], [EARLIER_INTEREST])).toEqual([0, 0, 0, 5000]);
   });
@@ -76,13 +63,49 @@ describe('resolveFlows', () => {
   });
 
   it('drops an estimate that the brokerage never confirms', () => {
-    expect(listFlows([0, 5000, 0, 0], [EARLIER_INTEREST], '2027-02-01')).toEqual([0, 0, 0, 0]);
+    expect(listFlowsWeeksLater([0, 5000, 0, 0], [EARLIER_INTEREST])).toEqual([0, 0, 0, 0]);
+  });
+});
+
+describe('a transfer of shares with no amount', () => {
+  it.each([1, 2, 3])('takes the largest nearby change when it is dated day %s', (dayIndex) => {
+    const activities = [buildActivity(dayIndex, 'transfer', null)];
+    expect(listFlowsWeeksLater([0, 400, 5000, -300], activities)).toEqual([0, 0, 5000, 0]);
   });
 
-  it.each([
-    ['a transfer of shares with no amount', [buildActivity(1, 'transfer', null)]],
-    ['a brokerage that reports no activities', []],
-  ])('keeps the estimate for %s', (_name, activities) => {
-    expect(listFlows([0, 5000, 0, 0], activities, '2027-02-01')).toEqual([0, 5000, 0, 0]);
+  it('leaves a dividend of the same day as return', () => {
+    const activities = [buildActivity(1, 'transfer', null), buildActivity(1, 'income', '400')];
+    expect(listFlowsWeeksLater([0, 5400, 0, 0], activities)).toEqual([0, 5000, 0, 0]);
+  });
+
+  it('does not take a larger change that a cash transfer explains', () => {
+    const activities = [buildActivity(1, 'transfer', null), buildActivity(2, 'transfer', '9000')];
+    expect(listFlowsWeeksLater([0, 700, 9000, 0], activities)).toEqual([0, 700, 9000, 0]);
+  });
+
+  it('does not take a larger gain from trading on a nearby day', () => {
+    const activities = [buildActivity(1, 'transfer', null), buildActivity(2, 'trade', '2000')];
+    expect(listFlowsWeeksLater([0, 700, 2000, 0], activities)).toEqual([0, 700, 0, 0]);
+  });
+
+  it('can arrive in two parts', () => {
+    const activities = [1, 2].map((dayIndex) => buildActivity(dayIndex, 'transfer', null));
+    expect(listFlowsWeeksLater([0, 5000, 700, 0], activities)).toEqual([0, 5000, 700, 0]);
+  });
+});
+
+describe.each([
+  ['the brokerage reports no activities', (changes) => listFlowsWeeksLater(changes, [])],
+  [
+    'the account is removed before its activities arrive',
+    (changes) => listFlows(changes, [EARLIER_INTEREST], { isFinal: true }),
+  ],
+])('when %s', (_name, resolveChanges) => {
+  it('a change the size of a dividend or a fee is return', () => {
+    expect(resolveChanges([0, 400, -250, 0])).toEqual([0, 0, 0, 0]);
+  });
+
+  it('a change of a quarter of the account is a flow', () => {
+    expect(resolveChanges([0, 5000, 0, 0])).toEqual([0, 5000, 0, 0]);
   });
 });

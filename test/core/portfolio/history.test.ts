@@ -29,7 +29,7 @@ describe('timeWeightedReturn', () => {
     expect(timeWeightedReturn(points)).toBeCloseTo(expected, 12);
   });
 
-  it('passes over a period with no capital', () => {
+  it('skips a period with no capital', () => {
     const points = [
       buildSnapshot(MONDAY, 0),
       buildSnapshot(TUESDAY, 0),
@@ -108,6 +108,14 @@ describe('performance', () => {
   it('sees no loss when a position loses its price', () => {
     const previous = buildSyncedAccount({ positions: [buildShares('A', 10, 100)] });
     const accounts = [buildSyncedAccount({ positions: [buildShares('A', 10, null)], previous })];
+    const { performance } = valueRecords({ accounts, snapshots: [buildSnapshot(MONDAY, 1000)] });
+    expect(performance.All.returnPct).toBe('0.00');
+  });
+
+  it('sees no gain when part of a position with no price is sold', () => {
+    const previous = buildSyncedAccount({ positions: [buildShares('A', 10, 100)] });
+    const positions = [buildShares('A', 4, null)];
+    const accounts = [buildSyncedAccount({ cash: 600, positions, previous })];
     const { performance } = valueRecords({ accounts, snapshots: [buildSnapshot(MONDAY, 1000)] });
     expect(performance.All.returnPct).toBe('0.00');
   });

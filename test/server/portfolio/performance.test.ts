@@ -98,6 +98,32 @@ describe('performance across syncs', () => {
     });
   });
 
+  it('does not keep an unreported dividend as a deposit after a disconnect', async () => {
+    const investor = await createLinkedInvestor(stack);
+    await investor.linkBrokerage([buildBasicAccount()], 'Kestrel Invest');
+    investor.account.cash.USD = 300;
+    await syncAfterClose('2027-01-07');
+
+    await investor.sendRequest('DELETE', `/brokerages/${investor.connection.id}`);
+    expect(await investor.getPortfolio()).toMatchObject({
+      estimatedDeposits: '0.00',
+      performance: { All: { gain: '300.00' } },
+    });
+  });
+
+  it('shows no gain when a position that had no price at linking gets one', async () => {
+    const positions = [buildPosition('UNLISTED', 100, null)];
+    const investor = await createLinkedInvestor(
+      stack,
+      buildAccount({ cash: { USD: 1000 }, positions }),
+    );
+    positions[0].price = '100';
+    investor.account.activities = [buildActivity('INTEREST', 1, '2027-01-04')];
+    await syncAfterClose('2027-01-07');
+    await syncAfterClose('2027-02-01');
+    expect(await getPerformance(investor)).toMatchObject({ gain: '0.00', returnPct: '0.00' });
+  });
+
   it('values each past day at the exchange rate of that day', async () => {
     const investor = await createLinkedInvestor(stack);
     await setRate('JPY', 150);

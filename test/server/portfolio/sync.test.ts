@@ -106,6 +106,18 @@ describe('an account that is linked twice', () => {
     const accounts = [buildBasicAccount({ overrides }), buildBasicAccount({ overrides })];
     expect((await importAccounts(...accounts)).total).toBe('20000.00');
   });
+
+  it('does not swap with such a sibling when SnapTrade changes their order', async () => {
+    const overrides = { number: '****1234', institution_account_id: null };
+    const accounts = [100, 200].map((USD) => buildAccount({ cash: { USD }, overrides }));
+    const investor = await createInvestor(stack);
+    const connection = await investor.linkBrokerage(accounts);
+    const expected = (await investor.getPortfolio()).accounts;
+
+    accounts.reverse();
+    await connection.runSync();
+    expect((await investor.getPortfolio()).accounts).toEqual(expected);
+  });
 });
 
 describe('the sync schedule', () => {
