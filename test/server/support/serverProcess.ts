@@ -1,11 +1,14 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
+import rootPackage from '../../../package.json';
+
+const START_ARGUMENTS = rootPackage.scripts.start.split(' ').slice(1);
 const LISTENING_PATTERN = /Server listening at (http:[^"]+)/;
 
-/** Runs the built server with `environment` as its only settings. */
+/** Runs the built server as `npm start` does, with `environment` as its only settings. */
 export function spawnServer(environment: NodeJS.ProcessEnv) {
-  const child = spawn(process.execPath, ['server/dist/main.js'], { env: environment });
+  const child = spawn(process.execPath, START_ARGUMENTS, { env: environment });
   let output = '';
   const appendOutput = (chunk: Buffer) => (output += chunk);
   child.stdout.on('data', appendOutput);
