@@ -20,7 +20,7 @@ export async function migrateDatabase(database: Database, logger: Logger): Promi
     });
     const databaseVersion = await postgrator.getDatabaseVersion();
     const serverVersion = await postgrator.getMaxVersion();
-    if (databaseVersion > Math.max(serverVersion, 0)) {
+    if (databaseVersion > serverVersion) {
       throw new Error(
         `Database schema version ${databaseVersion} is newer than this server's (${serverVersion})`,
       );

@@ -15,6 +15,9 @@ interface PoolSettings {
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+/** Releases the advisory locks of a host that failed without closing its connections. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 120_000;
+
 /** Defaults to the operating-system user like psql. pg reads only `$USER`, which can be unset. */
 export function addDefaultUser(databaseUrl: string): string {
   const url = new URL(databaseUrl);
@@ -33,6 +36,7 @@ export function createPool(settings: PoolSettings, logger: Logger): Database {
     connectionString: addDefaultUser(settings.DATABASE_URL),
     max: settings.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types: typeParsers,
   });
 
