@@ -1,10 +1,11 @@
 import { SIGN_IN_CALLBACK_PATH } from '@tickpane/core';
 import type { Clock } from '@tickpane/server/clock';
 
+import { registerOutageSwitch } from '../outageSwitch';
 import type { StandIn } from '../standIn';
 import { createLocalStore } from './localStore';
 import { registerLoginControls } from './loginControls';
-import { registerMailControls, startMailbox, type Mailbox } from './mailbox';
+import { startMailbox, type Mailbox } from './mailbox';
 
 export async function startAccountsStandIn(options: {
   clock: Clock;
@@ -25,7 +26,8 @@ export async function startAccountsStandIn(options: {
     services: { storeVerifiers: { apple: null, google: localStore.verifier } },
     registerControls(control, context) {
       registerLoginControls(control, context);
-      registerMailControls(control, mailbox);
+      control.get('/mail', () => mailbox.messages);
+      registerOutageSwitch(control, 'mail', mailbox.switches);
       localStore.registerControls(control, context);
     },
     close: mailbox.close,

@@ -5,10 +5,8 @@ import { buffer as readBuffer } from 'node:stream/consumers';
 import { toInstant, type Instant } from '@tickpane/core';
 import type { MailMessage } from '@tickpane/server/accounts/mailer';
 import type { Clock } from '@tickpane/server/clock';
-import type { App } from '@tickpane/server/http/validation';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
-import * as v from 'valibot';
 
 import { LOOPBACK_HOST } from '../standIn';
 
@@ -48,14 +46,4 @@ export async function startMailbox(clock: Clock): Promise<Mailbox> {
     switches,
     close: () => new Promise((resolve) => server.close(resolve)),
   };
-}
-
-export function registerMailControls(control: App, { messages, switches }: Mailbox): void {
-  control.get('/mail', () => messages);
-  control.get('/switches/mail', () => switches);
-  control.put(
-    '/switches/mail',
-    { schema: { body: v.object({ outage: v.boolean() }) } },
-    ({ body }) => Object.assign(switches, body),
-  );
 }

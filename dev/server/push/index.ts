@@ -3,6 +3,7 @@ import type { Clock } from '@tickpane/server/clock';
 import { fastify } from 'fastify';
 import * as v from 'valibot';
 
+import { registerOutageSwitch } from '../outageSwitch';
 import { LOOPBACK_HOST, type StandIn } from '../standIn';
 
 const EntrySchema = v.looseObject({
@@ -66,12 +67,7 @@ export async function startPushStandIn({ clock }: { clock: Clock }): Promise<Pus
     tokenErrors,
     registerControls(control) {
       control.get('/pushes', () => pushes);
-      control.get('/switches/push', () => switches);
-      control.put(
-        '/switches/push',
-        { schema: { body: v.object({ outage: v.boolean() }) } },
-        ({ body }) => Object.assign(switches, body),
-      );
+      registerOutageSwitch(control, 'push', switches);
     },
     close: () => gateway.close(),
   };
