@@ -58,22 +58,32 @@ describe('Single Stock', () => {
     expect(findTextNode(tree, '202.01').color).toBe('ink');
   });
 
-  function buildMonthTree(lastBarTime) {
-    const bar = { t: lastBarTime, o: '205', h: '211', l: '204', c: '210', v: 1 };
+  function buildMonthTree(barOverrides) {
+    const bar = { t: '2027-01-05T14:30:00Z', o: '205', h: '211', l: '204', c: '210', v: 1 };
     const bars = [
-      { symbol: 'AAPL', range: '1M', prevClose: '200', utcOffsetMinutes: -300, bars: [bar] },
+      {
+        symbol: 'AAPL',
+        range: '1M',
+        prevClose: '200',
+        utcOffsetMinutes: -300,
+        bars: [{ ...bar, ...barOverrides }],
+      },
     ];
     return buildTree('singleStock', { chartRange: '1M', data: { bars } });
   }
 
   test('measures a longer range from the close before its first bar', () => {
-    const texts = listWidgetTexts(buildMonthTree('2027-01-05T14:30:00Z'));
+    const texts = listWidgetTexts(buildMonthTree());
 
     expect(texts).toEqual(expect.arrayContaining(['1M', '+44.60', '+22.30%']));
   });
 
   test('shows the day when the cached bars end weeks before the quote', () => {
-    expect(buildMonthTree('2026-12-07T14:30:00Z')).toEqual(buildTree('singleStock'));
+    expect(buildMonthTree({ t: '2026-12-07T14:30:00Z' })).toEqual(buildTree('singleStock'));
+  });
+
+  test('shows the day when the cached bars predate a split', () => {
+    expect(buildMonthTree({ c: '2100' })).toEqual(buildTree('singleStock'));
   });
 
   test('shows the day until the bars of a longer range are cached', () => {

@@ -1,6 +1,12 @@
 import { computeChangePercent, type Decimal } from '../../decimal';
 import { formatPrice, formatPriceChange } from '../../format/numbers';
-import { buildSparkline, type BarSeries, type ChartRange, type Quote } from '../../market';
+import {
+  buildSparkline,
+  hasSplitBetween,
+  type BarSeries,
+  type ChartRange,
+  type Quote,
+} from '../../market';
 import { DAY_MS } from '../../time';
 import type { LayoutContext, WidgetContent } from '../layout/context';
 import { createBox, createColumn, createRow, SPACER, type Child } from '../layout/nodes';
@@ -57,7 +63,12 @@ function getRangeChange(context: LayoutContext, quote: Quote): RangeChange {
     (bars) => bars.symbol === quote.symbol && bars.range === range,
   );
   const firstBar = series?.bars[0];
-  if (range === '1D' || !firstBar || getLagMs(series, quote) > MAX_LAG_DAYS[range] * DAY_MS) {
+  if (
+    range === '1D' ||
+    !firstBar ||
+    getLagMs(series, quote) > MAX_LAG_DAYS[range] * DAY_MS ||
+    hasSplitBetween(series, quote)
+  ) {
     return { ticker, base: quote.prevClose };
   }
 
@@ -69,7 +80,7 @@ function getRangeChange(context: LayoutContext, quote: Quote): RangeChange {
 }
 
 function getLagMs({ bars }: BarSeries, quote: Quote): number {
-  const lastBar = bars[bars.length - 1];
+  const lastBar = bars.at(-1);
   return lastBar ? Date.parse(quote.asOf) - Date.parse(lastBar.t) : Infinity;
 }
 
