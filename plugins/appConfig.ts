@@ -1,7 +1,7 @@
+import { APPLICATION_ID } from '@tickpane/core/applicationId';
 import { APP_URL_SCHEME } from '@tickpane/core/widgets/appLinks';
 import type { ExpoConfig } from 'expo/config';
 
-const APPLICATION_ID = 'app.tickpane';
 const BRAND_COLOR = '#2447C9';
 
 /**

@@ -1,3 +1,4 @@
+import { APPLICATION_ID } from '@tickpane/core/applicationId';
 import {
   LOCK_SCREEN_FAMILIES,
   WIDGET_CATALOG,
@@ -18,10 +19,9 @@ import { withTimelineRefresh } from './withTimelineRefresh';
 
 /** Generates the WidgetKit extension, with one widget for each type in the catalog. */
 const withIosWidgets: ConfigPlugin = (config) => {
-  const appIdentifier = config.ios?.bundleIdentifier;
   const options = {
-    bundleIdentifier: `${appIdentifier}.widgets`,
-    groupIdentifier: `group.${appIdentifier}`,
+    bundleIdentifier: `${APPLICATION_ID}.widgets`,
+    groupIdentifier: `group.${APPLICATION_ID}`,
     widgets: WIDGET_TYPES.map(describeWidget),
   };
   // Mods run in reverse order of registration, so ours see the library's output.

@@ -71,6 +71,13 @@ describe('iOS', () => {
     expect(listBuildFiles('Sources')).toEqual(['index.swift', ...widgetFiles]);
   });
 
+  test('the extension targets iOS 17, which its generated providers need to compile', () => {
+    const project = IOSConfig.XcodeUtils.getPbxproj(outputDirectory);
+    expect(
+      project.getBuildProperty('IPHONEOS_DEPLOYMENT_TARGET', 'Release', 'ExpoWidgetsTarget'),
+    ).toBe('"17.0"');
+  });
+
   test.each(['Tickpane', 'ExpoWidgetsTarget'])('%s belongs to the app group', async (target) => {
     expect(await readOutput('ios', target, `${target}.entitlements`)).toContain(
       '<string>group.app.tickpane</string>',
