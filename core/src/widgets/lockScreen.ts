@@ -125,7 +125,7 @@ function arrangeCircular({ style, area }: GlanceContext, glance: Glance): StackN
     [
       SPACER,
       createText(style, title, { ...edge, role: 'symbol' }),
-      createNumber(style, value, { ...edge, role: 'display', size: 15, maxWidth: area.width - 10 }),
+      createNumber(style, value, { ...edge, role: 'price', size: 15, maxWidth: area.width - 10 }),
       !!shortDetail && createNumber(style, shortDetail, { ...edge, role: 'change' }),
       SPACER,
     ],

@@ -80,3 +80,11 @@ test('a dot-matrix price takes its decimal point from another font', () => {
     'Doto-Black',
   ]);
 });
+
+test.each(WIDGET_TYPES)('%s sets no dot-matrix digit below 18 points', (type) => {
+  const smallNumbers = buildAllVariants(type)
+    .flatMap((tree) => listWidgetNodes(tree.root))
+    .filter(({ font, text, size }) => font === 'Doto-Black' && /\d/.test(text) && size < 18);
+
+  expect(smallNumbers).toEqual([]);
+});

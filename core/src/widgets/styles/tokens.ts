@@ -116,7 +116,8 @@ export const STYLE_TOKENS: Record<WidgetStyle, StyleTokens> = {
       title: { ...DOT_MATRIX, scale: 1.05 },
       symbol: MONO_CAPS,
       display: DOT_MATRIX,
-      price: DOT_MATRIX,
+      // At a row's size, Doto's strokes are too thin to tell 0, 6 and 8 apart.
+      price: { ...MONO_BOLD, scale: 1 },
       change: { ...MONO, scale: 0.95 },
       headline: { ...MONO_BOLD, scale: 0.9 },
       body: MONO,

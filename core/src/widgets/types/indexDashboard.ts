@@ -63,7 +63,11 @@ function createIndexCard(style: StyleTokens, ticker: Ticker, area: WidgetDimensi
   const change = createChangeText(style, ticker, { size: 12, maxWidth: area.width });
   const maxWidth = isWide ? area.width - measureWidth(change) - 4 : area.width;
   const title = createText(style, ticker.title, { role: 'symbol', size: 12, maxWidth });
-  const value = createValueText(style, ticker, { size: isWide ? 17 : 14.5, maxWidth: area.width });
+  const value = createValueText(style, ticker, {
+    role: isWide ? 'display' : 'price',
+    size: isWide ? 18 : 14,
+    maxWidth: area.width,
+  });
 
   const figures = isWide ? [createRow([title, SPACER, change]), value] : [title, value, change];
   const margin = createBox({ height: 4 });
