@@ -3,6 +3,7 @@ import {
   listWidgetNodes,
   listWidgetTexts,
   WIDGET_STYLES,
+  WIDGET_TEXT_COLORS,
   WIDGET_TYPES,
 } from '@tickpane/core';
 import { measureHeight } from '@tickpane/core/widgets/layout/nodes';
@@ -73,6 +74,12 @@ describe.each(WIDGET_TYPES)('%s in every scenario, from 110 to 700 points', (typ
 });
 
 describe('colors', () => {
+  function listPalettes(options) {
+    return CHANGE_COLOR_SCHEMES.flatMap((changeColors) =>
+      Object.values(buildTree('watchlist', { ...options, data: { changeColors } }).palettes),
+    );
+  }
+
   test('opacity changes only the background', () => {
     const { root, palettes } = buildTree('watchlist');
 
@@ -86,12 +93,23 @@ describe('colors', () => {
     ['light', 'dark'],
     ['dark', 'light'],
   ])('%s text uses the %s palette in both appearances', (textColor, appearance) => {
-    const expected = buildTree('watchlist').palettes[appearance];
+    const { accent, gain, loss, ...neutralColors } = buildTree('watchlist').palettes[appearance];
 
-    expect(buildTree('watchlist', { textColor }).palettes).toEqual({
-      light: expected,
-      dark: expected,
-    });
+    const { light, dark } = buildTree('watchlist', { textColor }).palettes;
+
+    expect(light).toMatchObject(neutralColors);
+    expect(dark).toEqual(light);
+  });
+
+  test.each([
+    ['light', '#55657E'],
+    ['dark', '#8FA3B8'],
+  ])('%s text has colors with a contrast of 3 on the wallpaper %s', (textColor, wallpaper) => {
+    const palettes = WIDGET_STYLES.flatMap((style) => listPalettes({ style, textColor }));
+
+    for (const color of palettes.flatMap(({ accent, gain, loss }) => [accent, gain, loss])) {
+      expect(getContrastRatio(color, wallpaper), color).toBeGreaterThanOrEqual(3);
+    }
   });
 
   test.each(WIDGET_STYLES)('red-up swaps the gain and loss colors of %s', (style) => {
@@ -105,11 +123,8 @@ describe('colors', () => {
   test.each(WIDGET_STYLES)(
     'every %s text color has a contrast of 4.5 on its background',
     (style) => {
-      const palettes = CHANGE_COLOR_SCHEMES.flatMap((changeColors) =>
-        ['light', 'dark'].map(
-          (textColor) =>
-            buildTree('watchlist', { style, textColor, data: { changeColors } }).palettes.light,
-        ),
+      const palettes = WIDGET_TEXT_COLORS.flatMap((textColor) =>
+        listPalettes({ style, textColor }),
       );
 
       for (const { background, ink, muted, accent, gain, loss } of palettes) {

@@ -6,10 +6,11 @@ import {
 } from '../../settings';
 import type { WidgetOptions } from '../setup';
 import type { WidgetAppearance, WidgetColor, WidgetPalette, WidgetTree } from '../tree';
+import { formatHexByte, tintColor, type HexColor } from './colors';
 
 type Shades = Record<
   Exclude<WidgetColor, 'muted' | 'gain' | 'loss' | 'onFill'> | ChangeHue,
-  `#${string}`
+  HexColor
 >;
 
 interface StyleColors extends Record<WidgetAppearance, Shades> {
@@ -65,7 +66,7 @@ const STYLE_COLORS: Record<WidgetStyle, StyleColors> = {
       rule: '#9FE0B438',
       panel: '#9FE0B414',
       green: '#3BF07E',
-      red: '#FF5A52',
+      red: '#FF7B72',
       blue: '#4FC3FF',
       orange: '#FF8442',
     },
@@ -130,10 +131,7 @@ export function buildPalettes(
   const colors = STYLE_COLORS[style];
   const fixedAppearance = TEXT_COLOR_APPEARANCES[textColor] ?? colors.fixedAppearance;
   const hues = CHANGE_HUES[changeColors];
-  const alpha = Math.round((opacity * 255) / 100)
-    .toString(16)
-    .toUpperCase()
-    .padStart(2, '0');
+  const alpha = formatHexByte((opacity * 255) / 100);
 
   const buildPalette = (appearance: WidgetAppearance): WidgetPalette => {
     const shades = colors[fixedAppearance ?? appearance];
@@ -142,11 +140,11 @@ export function buildPalettes(
       background: `${background}${alpha}`,
       ink,
       muted: `${ink}${MUTED_ALPHA}`,
-      accent,
+      accent: tintColor(accent, textColor),
       rule,
       panel,
-      gain: shades[hues.gain],
-      loss: shades[hues.loss],
+      gain: tintColor(shades[hues.gain], textColor),
+      loss: tintColor(shades[hues.loss], textColor),
       onFill: background,
     };
   };
