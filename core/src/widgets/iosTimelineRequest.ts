@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 
 import { ChangeColorSchemeSchema } from '../settings';
-import { isValidSymbol, SymbolSchema } from '../symbols';
+import { SymbolSchema } from '../symbols';
 import { TIER_RULES } from '../tiers';
 import { WatchlistNameSchema, WatchlistSchema } from '../watchlists';
 import { WIDGET_CATALOG, WIDGET_TYPES } from './catalog';
-import { WidgetOptionsSchema } from './setup';
+import { hasValidSource, WidgetOptionsSchema } from './setup';
 import { WIDGET_SETUP_NUMBERS } from './setupNumbers';
 
 export const IOS_TIMELINE_PATH = '/widgets/timeline';
@@ -46,9 +46,7 @@ export const IosTimelineRequestSchema = v.pipe(
     timeZone: v.pipe(v.string(), v.maxLength(64)),
   }),
   v.check(
-    ({ type, setups }) =>
-      WIDGET_CATALOG[type].sourceKind !== 'symbol' ||
-      setups.every(({ sourceRef }) => sourceRef === null || isValidSymbol(sourceRef)),
+    ({ type, setups }) => setups.every(({ sourceRef }) => hasValidSource({ type, sourceRef })),
     'Each sourceRef must be a valid symbol',
   ),
 );

@@ -2,8 +2,9 @@ import * as v from 'valibot';
 
 import { ChartRangeSchema } from '../market';
 import { WidgetStyleSchema, type WidgetStyle } from '../settings';
+import { isValidSymbol } from '../symbols';
 import { InstantSchema } from '../time';
-import { WIDGET_SIZES, WIDGET_TYPES, type WidgetType } from './catalog';
+import { WIDGET_CATALOG, WIDGET_SIZES, WIDGET_TYPES, type WidgetType } from './catalog';
 
 export const WIDGET_OPACITY_STEP = 5;
 
@@ -27,17 +28,30 @@ export const WidgetOptionsSchema = v.object({
 });
 export type WidgetOptions = v.InferOutput<typeof WidgetOptionsSchema>;
 
-export const WidgetSetupSchema = v.object({
-  ...WidgetOptionsSchema.entries,
-  id: v.pipe(v.string(), v.uuid()),
-  /** Unique within a type. On iOS, Edit Widget selects a setup by this number. */
-  setupNumber: v.pipe(v.number(), v.safeInteger(), v.minValue(1)),
-  /** The placed Android widget that shows this setup, if any. */
-  widgetId: v.nullable(v.pipe(v.number(), v.safeInteger())),
-  size: v.picklist(WIDGET_SIZES),
-  updatedAt: InstantSchema,
-});
+export const WidgetSetupSchema = v.pipe(
+  v.object({
+    ...WidgetOptionsSchema.entries,
+    id: v.pipe(v.string(), v.uuid()),
+    /** Unique within a type. On iOS, Edit Widget selects a setup by this number. */
+    setupNumber: v.pipe(v.number(), v.safeInteger(), v.minValue(1)),
+    /** The placed Android widget that shows this setup, if any. */
+    widgetId: v.nullable(v.pipe(v.number(), v.safeInteger())),
+    size: v.picklist(WIDGET_SIZES),
+    updatedAt: InstantSchema,
+  }),
+  v.check((setup) => hasValidSource(setup), 'sourceRef must be a valid symbol'),
+);
 export type WidgetSetup = v.InferOutput<typeof WidgetSetupSchema>;
+
+/** A malformed symbol would fail the quote request that every list and widget shares. */
+export function hasValidSource({
+  type,
+  sourceRef,
+}: Pick<WidgetOptions, 'type' | 'sourceRef'>): boolean {
+  return (
+    WIDGET_CATALOG[type].sourceKind !== 'symbol' || sourceRef === null || isValidSymbol(sourceRef)
+  );
+}
 
 export function createDefaultWidgetOptions(type: WidgetType, style: WidgetStyle): WidgetOptions {
   return {

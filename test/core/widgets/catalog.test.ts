@@ -1,4 +1,11 @@
-import { WIDGET_CATALOG, WIDGET_TYPES, WidgetOptionsSchema } from '@tickpane/core';
+import { randomUUID } from 'node:crypto';
+
+import {
+  WIDGET_CATALOG,
+  WIDGET_TYPES,
+  WidgetOptionsSchema,
+  WidgetSetupSchema,
+} from '@tickpane/core';
 import * as v from 'valibot';
 import { expect, test } from 'vitest';
 
@@ -32,4 +39,22 @@ test.each([
   [105, false],
 ])('an opacity of %i is valid: %s', (opacity, expected) => {
   expect(v.is(WidgetOptionsSchema, buildWidgetOptions({ opacity }))).toBe(expected);
+});
+
+test.each([
+  ['singleStock', '^GSPC', true],
+  ['singleStock', null, true],
+  ['singleStock', 'A B', false],
+  ['watchlist', 'deleted-list', true],
+])('a %s setup with the source %s is valid: %s', (type, sourceRef, expected) => {
+  const setup = {
+    ...buildWidgetOptions({ type, sourceRef }),
+    id: randomUUID(),
+    setupNumber: 1,
+    widgetId: null,
+    size: 'small',
+    updatedAt: '2027-01-06T16:00:00.000Z',
+  };
+
+  expect(v.is(WidgetSetupSchema, setup)).toBe(expected);
 });
