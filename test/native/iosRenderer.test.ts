@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { setImmediate } from 'node:timers/promises';
 
 import {
   buildIosTimeline,
@@ -30,10 +31,11 @@ beforeAll(async () => {
   renderViews = createIosRenderer(runtime, await compileLayout({ isDev: false }));
 });
 
-function buildProps(overrides = {}) {
+async function buildProps(overrides = {}) {
   const setup = { ...buildWidgetOptions(overrides), setupNumber: 1 };
   const input = { type: setup.type, setups: [setup], data: SAMPLE_DATA, screenWidth: 393 };
-  return buildIosTimeline(input, SAMPLE_TIME)[0].props;
+  const [entry] = await buildIosTimeline(input, SAMPLE_TIME, setImmediate);
+  return entry.props;
 }
 
 function getContent(views) {
@@ -57,26 +59,33 @@ function readLibrarySource(filePath: string) {
 }
 
 describe('content', () => {
-  test.each(WIDGET_TYPES)('%s has the texts, order, links and labels of the preview', (type) => {
-    for (const { style, size } of STYLE_SIZE_PAIRS) {
-      const options = buildWidgetOptions({ type, style });
-      const tree = buildWidgetTree(options, SAMPLE_DATA, WIDGET_DIMENSIONS[size], SAMPLE_TIME);
-      const views = renderViews(buildProps(options), { widgetFamily: IOS_FAMILY_NAMES[size] });
-      expect(getContent(views), `${style} ${size}`).toEqual(getPreviewContent(tree));
-    }
-  });
+  test.each(WIDGET_TYPES)(
+    '%s has the texts, order, links and labels of the preview',
+    async (type) => {
+      for (const { style, size } of STYLE_SIZE_PAIRS) {
+        const options = buildWidgetOptions({ type, style });
+        const tree = buildWidgetTree(options, SAMPLE_DATA, WIDGET_DIMENSIONS[size], SAMPLE_TIME);
+        const views = renderViews(await buildProps(options), {
+          widgetFamily: IOS_FAMILY_NAMES[size],
+        });
+        expect(getContent(views), `${style} ${size}`).toEqual(getPreviewContent(tree));
+      }
+    },
+  );
 
-  test.each(['singleStock', 'marketStatus'])('%s draws each lock screen family', (type) => {
+  test.each(['singleStock', 'marketStatus'])('%s draws each lock screen family', async (type) => {
     for (const family of LOCK_SCREEN_FAMILIES) {
       const options = buildWidgetOptions({ type });
       const tree = buildLockScreenTree(options, SAMPLE_DATA, family, SAMPLE_TIME);
-      const views = renderViews(buildProps(options), { widgetFamily: IOS_FAMILY_NAMES[family] });
+      const views = renderViews(await buildProps(options), {
+        widgetFamily: IOS_FAMILY_NAMES[family],
+      });
       expect(getContent(views), family).toEqual(getPreviewContent(tree));
     }
   });
 
-  test('an unused setup links to its editor', () => {
-    const views = renderViews(buildProps(), { configuration: { setup: 'setup3' } });
+  test('an unused setup links to its editor', async () => {
+    const views = renderViews(await buildProps(), { configuration: { setup: 'setup3' } });
     expect(getContent(views)).toMatchObject({
       texts: ['Tap to create Setup 3'],
       urls: ['tickpane://widgets?type=singleStock&setupNumber=3'],
@@ -89,25 +98,29 @@ describe('content', () => {
 
   test('a development build draws what a release build draws', async () => {
     const renderDevViews = createIosRenderer(runtime, await compileLayout({ isDev: true }));
-    expect(getContent(renderDevViews(buildProps()))).toEqual(getContent(renderViews(buildProps())));
+    const props = await buildProps();
+    expect(getContent(renderDevViews(props))).toEqual(getContent(renderViews(props)));
   });
 });
 
 describe('appearance', () => {
-  test.each(['light', 'dark'])('the background follows the %s color scheme', (colorScheme) => {
-    const props = buildProps();
-    const { palettes } = JSON.parse(props.trees.setup1.systemSmall);
-    expect(getBackgroundColor(renderViews(props, { colorScheme }))).toBe(
-      palettes[colorScheme].background,
-    );
+  test.each(['light', 'dark'])(
+    'the background follows the %s color scheme',
+    async (colorScheme) => {
+      const props = await buildProps();
+      const { palettes } = JSON.parse(props.trees.setup1.systemSmall);
+      expect(getBackgroundColor(renderViews(props, { colorScheme }))).toBe(
+        palettes[colorScheme].background,
+      );
+    },
+  );
+
+  test('opacity 0 makes the container background transparent', async () => {
+    expect(getBackgroundColor(renderViews(await buildProps({ opacity: 0 })))).toMatch(/^#\w{6}00$/);
   });
 
-  test('opacity 0 makes the container background transparent', () => {
-    expect(getBackgroundColor(renderViews(buildProps({ opacity: 0 })))).toMatch(/^#\w{6}00$/);
-  });
-
-  test('a tinted widget draws translucent pills, so that their text stays visible', () => {
-    const views = renderViews(buildProps({ type: 'watchlist' }), {
+  test('a tinted widget draws translucent pills, so that their text stays visible', async () => {
+    const views = renderViews(await buildProps({ type: 'watchlist' }), {
       widgetFamily: 'systemMedium',
       widgetRenderingMode: 'accented',
     });
@@ -115,8 +128,8 @@ describe('appearance', () => {
     expect(new Set(fills)).toEqual(new Set(['#FFFFFF33']));
   });
 
-  test('a chart spans 0 to 100 on both axes', () => {
-    const { data, referenceLines } = renderViews(buildProps()).findLast(
+  test('a chart spans 0 to 100 on both axes', async () => {
+    const { data, referenceLines } = renderViews(await buildProps()).findLast(
       (view) => view.type === 'ChartView',
     ).props;
     expect([data[0].x, data.at(-1).x]).toEqual([0, 100]);
@@ -133,10 +146,13 @@ test('the extension implements every view and modifier that the layout uses', as
     ].map(readLibrarySource),
   );
   const implementedNames = swiftSources.join('').match(/(?<=(case |register\()")\w+/g);
-  const usedNames = WIDGET_TYPES.flatMap((type) =>
-    ['ios', 'paper', 'nothing']
-      .flatMap((style) => renderViews(buildProps({ type, style }), { widgetFamily: 'systemLarge' }))
-      .flatMap((view) => [view.type, ...(view.props.modifiers ?? []).map(({ $type }) => $type)]),
+  const propsList = await Promise.all(
+    WIDGET_TYPES.flatMap((type) =>
+      ['ios', 'paper', 'nothing'].map((style) => buildProps({ type, style })),
+    ),
   );
+  const usedNames = propsList
+    .flatMap((props) => renderViews(props, { widgetFamily: 'systemLarge' }))
+    .flatMap((view) => [view.type, ...(view.props.modifiers ?? []).map(({ $type }) => $type)]);
   expect(implementedNames).toEqual(expect.arrayContaining([...new Set(usedNames)]));
 });

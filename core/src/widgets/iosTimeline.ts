@@ -12,6 +12,7 @@ import { buildLockScreenTree } from './lockScreen';
 import type { WidgetOptions } from './setup';
 import { getSetupKey } from './setupNumbers';
 import { getWidgetTimeline } from './timeline';
+import type { WidgetTree } from './tree';
 
 export type NumberedWidgetOptions = WidgetOptions & { readonly setupNumber: number };
 
@@ -51,20 +52,29 @@ export interface IosTimelineInput {
   readonly screenWidth: number;
 }
 
-/** The entries of one widget type, in the format that expo-widgets stores. */
-export function buildIosTimeline(input: IosTimelineInput, time: TimeContext): IosTimeline {
+/**
+ * The entries of one widget type, in the format that expo-widgets stores. They hold up to 288
+ * trees, so `yieldToEventLoop` is awaited before each setup of each entry.
+ */
+export async function buildIosTimeline(
+  input: IosTimelineInput,
+  time: TimeContext,
+  yieldToEventLoop: () => Promise<void>,
+): Promise<IosTimeline> {
   const { type, setups, data } = input;
   const constants = JSON.stringify(LAYOUT_CONSTANTS);
   const dataTimestamp = getDataTimestamp(data);
-  return getWidgetTimeline(setups, data, time).map((timestamp) => {
-    const trees = Object.fromEntries(
-      setups.map((setup) => [
-        getSetupKey(setup.setupNumber),
-        serializeFamilyTrees(setup, input, { ...time, now: timestamp }),
-      ]),
-    );
-    return { timestamp, props: { trees, constants, type, dataTimestamp } };
-  });
+  const timeline: IosTimeline = [];
+  for (const timestamp of getWidgetTimeline(setups, data, time)) {
+    const entryTime = { ...time, now: timestamp };
+    const trees: IosEntryProps['trees'] = {};
+    for (const setup of setups) {
+      await yieldToEventLoop();
+      trees[getSetupKey(setup.setupNumber)] = serializeFamilyTrees(setup, input, entryTime);
+    }
+    timeline.push({ timestamp, props: { trees, constants, type, dataTimestamp } });
+  }
+  return timeline;
 }
 
 function serializeFamilyTrees(
@@ -75,15 +85,23 @@ function serializeFamilyTrees(
   const trees: Record<string, string> = {};
   for (const size of WIDGET_SIZES) {
     const tree = buildWidgetTree(options, data, getIosWidgetDimensions(size, screenWidth), time);
-    trees[IOS_FAMILY_NAMES[size]] = JSON.stringify(tree);
+    trees[IOS_FAMILY_NAMES[size]] = serializeTree(tree);
   }
   if (!WIDGET_CATALOG[options.type].supportsLockScreen) return trees;
 
   for (const family of LOCK_SCREEN_FAMILIES) {
     const tree = buildLockScreenTree(options, data, family, time);
-    trees[IOS_FAMILY_NAMES[family]] = JSON.stringify(tree);
+    trees[IOS_FAMILY_NAMES[family]] = serializeTree(tree);
   }
   return trees;
+}
+
+/** One non-ASCII character doubles a string's size in UserDefaults, which holds at most 4 MB. */
+function serializeTree(tree: WidgetTree): string {
+  return JSON.stringify(tree).replace(
+    /[\u0080-\uffff]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
 }
 
 /** The epoch milliseconds of the newest quote, headline or digest, or 0 with none. */

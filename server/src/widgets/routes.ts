@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import {
   buildIosTimeline,
   IOS_TIMELINE_PATH,
@@ -32,7 +34,7 @@ export function registerWidgetRoutes(app: App, context: ServerContext): void {
       const setups = request.body.setups.map((setup) => ({ ...setup, type }));
       const data = await loadWidgetData(context, setups, { watchlists, changeColors });
       const time = { now: context.clock.now(), getUtcOffsetMinutes };
-      return buildIosTimeline({ type, setups, data, screenWidth }, time);
+      return buildIosTimeline({ type, setups, data, screenWidth }, time, setImmediate);
     },
   );
 }

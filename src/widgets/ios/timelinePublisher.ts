@@ -43,27 +43,36 @@ export function createTimelinePublisher(
     return storedEntry.props.dataTimestamp > getDataTimestamp(input.data);
   }
 
-  return async function publishTimeline(publication) {
-    const { time, settings } = publication;
-    const screen = Dimensions.get('screen');
-    const input = buildTimelineInput(type, publication, Math.min(screen.width, screen.height));
+  async function storeTimeline(
+    input: IosTimelineInput,
+    { time, settings }: WidgetPublication,
+  ): Promise<void> {
     const refresh = buildStoredRefresh(input, settings.refreshMinutes);
-
-    // A timeline costs dozens of trees and a share of WidgetKit's reload budget. Unchanged inputs
-    // are rebuilt once an hour, which extends the scheduled entries.
-    const clockState = [Math.floor(time.now / HOUR_MS), time.getUtcOffsetMinutes(time.now)];
-    const fingerprint = JSON.stringify([input, refresh, clockState]);
-    if (fingerprint === publishedFingerprint) return;
     if (refresh && (await isStoredNewer(input, refresh))) return;
 
+    const timeline = await buildIosTimeline(input, time, yieldToEventLoop);
     widget.updateTimeline(
-      buildIosTimeline(input, time).map(({ timestamp, props }, index) => ({
+      timeline.map(({ timestamp, props }, index) => ({
         date: new Date(timestamp),
         props: index === 0 && refresh ? { ...props, refresh } : props,
       })),
     );
-    publishedFingerprint = fingerprint;
+  }
+
+  return async function publishTimeline(publication) {
     await yieldToEventLoop();
+    const { time, settings } = publication;
+    const screen = Dimensions.get('screen');
+    const input = buildTimelineInput(type, publication, Math.min(screen.width, screen.height));
+
+    // A timeline costs dozens of trees and a share of WidgetKit's reload budget. Unchanged inputs
+    // are rebuilt once an hour, which extends the scheduled entries.
+    const clockState = [Math.floor(time.now / HOUR_MS), time.getUtcOffsetMinutes(time.now)];
+    const fingerprint = JSON.stringify([input, settings.refreshMinutes, clockState]);
+    if (fingerprint === publishedFingerprint) return;
+
+    await storeTimeline(input, publication);
+    publishedFingerprint = fingerprint;
   };
 }
 
@@ -81,6 +90,7 @@ function buildStoredRefresh(
   };
 }
 
+/** Lets the app handle touches and render. In the foreground, timers fire once a frame. */
 function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }

@@ -63,6 +63,14 @@ test('a new quote reloads only the types that show it', async () => {
   ]);
 });
 
+test('a timer runs before the first timeline of a publication is built', async () => {
+  mockTimelines.clear();
+  updateSettings({ defaultStyle: 'paper' });
+  const storedCount = new Promise((resolve) => setTimeout(() => resolve(mockTimelines.size), 0));
+  await publishWidgets();
+  expect(await storedCount).toBe(0);
+});
+
 test('the stored request has the route and the chosen interval', async () => {
   updateSettings({ refreshMinutes: 30 });
   await publishWidgets();

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 
 import {
   buildIosTimeline,
@@ -75,7 +76,7 @@ describe('with the data that the app would fetch', () => {
 
       const response = await postTimeline(buildTimelineRequest(input, 'Asia/Tokyo'));
 
-      expect(response.json()).toEqual(buildIosTimeline(input, TOKYO_TIME));
+      expect(response.json()).toEqual(await buildIosTimeline(input, TOKYO_TIME, setImmediate));
     },
   );
 });

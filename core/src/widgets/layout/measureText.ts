@@ -24,8 +24,9 @@ interface SizedFont {
 
 /** An upper estimate of the width of `text`, in points. */
 export function measureText(text: string, { font, size }: SizedFont): number {
+  const widths = WIDTHS_BY_FONT.get(font);
   let total = 0;
-  for (const character of text) total += getGlyphWidth(character, font);
+  for (const character of text) total += widths?.get(character) ?? estimateGlyphWidth(character);
   return (total / 100) * size * SAFETY_FACTOR;
 }
 
@@ -70,8 +71,6 @@ function takeFittingWords(text: string, font: SizedFont, maxWidth: number): stri
   return text.slice(0, spaceIndex > 0 ? spaceIndex : length);
 }
 
-function getGlyphWidth(character: string, font: WidgetFont): number {
-  const width = WIDTHS_BY_FONT.get(font)?.get(character);
-  if (width !== undefined) return width;
+function estimateGlyphWidth(character: string): number {
   return character.charCodeAt(0) < FIRST_WIDE_CODE_POINT ? UNMEASURED_WIDTH : UNMEASURED_WIDE_WIDTH;
 }
