@@ -5,6 +5,7 @@ import {
   BOX_EXPIRY,
   BOX_ID,
   buildBoxLegs,
+  buildForward,
   buildMarket,
   buildOption,
   buildShares,
@@ -21,15 +22,6 @@ function valueBoxPortfolio(legs, excludedGroupIds = []) {
 function changeFirstLeg(changes, contractChanges = {}) {
   const [first, ...others] = buildBoxLegs();
   return [{ ...first, ...changes, contract: { ...first.contract, ...contractChanges } }, ...others];
-}
-
-/** Priced so that each 100 points between two strikes are worth 9,800. */
-function buildForward(strike, quantity) {
-  const putPrice = 100 + ((strike - 5000) * 98) / 100;
-  return [
-    buildOption('call', strike, quantity, 300),
-    buildOption('put', strike, -quantity, putPrice),
-  ];
 }
 
 describe('a box', () => {

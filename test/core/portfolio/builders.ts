@@ -57,6 +57,15 @@ export function buildBoxLegs(quantity = 1) {
   ];
 }
 
+/** Priced so that each 100 points between two strikes are worth 9,800. */
+export function buildForward(strike, quantity) {
+  const putPrice = 100 + ((strike - 5000) * 98) / 100;
+  return [
+    buildOption('call', strike, quantity, 300),
+    buildOption('put', strike, -quantity, putPrice),
+  ];
+}
+
 export function buildSyncedAccount({
   id = 'main',
   currency = 'USD',

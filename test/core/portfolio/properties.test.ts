@@ -5,6 +5,7 @@ import { describe, expect, it } from 'vitest';
 import {
   BOX_ID,
   buildBoxLegs,
+  buildForward,
   buildShares,
   buildSnapshot,
   buildSyncedAccount,
@@ -63,6 +64,23 @@ describe('for any portfolio', () => {
       ];
       const { total, allocation } = valueRecords({ accounts, excludedGroupIds: [BOX_ID] });
       expect(valueOneAccount({ positions })).toMatchObject({ total, allocation });
+    });
+    fc.assert(property, PARAMETERS);
+  });
+
+  it('boxes at any shared strikes account for every contract', () => {
+    const quantitiesArbitrary = fc.array(quantityArbitrary, { minLength: 1, maxLength: 6 });
+    const property = fc.property(quantitiesArbitrary, (quantities) => {
+      const positions = [...quantities, sumDecimals(quantities).neg().toNumber()].flatMap(
+        (quantity, index) => buildForward(5000 + index * 100, quantity),
+      );
+      const expected = sumDecimals(
+        positions.map((leg) => Number(leg.quantity) * Number(leg.price) * 100),
+      );
+      const { groups } = valueOneAccount({ positions });
+      expect(sumDecimals(groups.map(({ marketValue }) => marketValue)).toFixed()).toBe(
+        expected.toFixed(),
+      );
     });
     fc.assert(property, PARAMETERS);
   });
