@@ -33,6 +33,7 @@ export function PortfolioSummary({ portfolio }: SummaryProps) {
   return (
     <View style={tw('gap-2 px-1')}>
       <TotalValue portfolio={portfolio} />
+      <DayChangeNote portfolio={portfolio} />
       <TotalNotes portfolio={portfolio} />
       <View style={tw('flex-row flex-wrap gap-x-3')}>
         {asOfTexts.map((text) => (
@@ -89,6 +90,21 @@ function TotalValue({ portfolio }: SummaryProps) {
         </View>
       )}
     </View>
+  );
+}
+
+/** Options, bonds and funds that are not priced yet keep the brokerage's price. */
+function DayChangeNote({ portfolio }: SummaryProps) {
+  const omittedEntries = portfolio.allocation.filter(
+    ({ marketValue, dayGain }) => marketValue !== null && dayGain === null,
+  );
+  const [largest] = omittedEntries;
+  if (!largest || portfolio.dayGain === null) return null;
+
+  return (
+    <AppText variant="caption" color="secondary">
+      {getPluralText('portfolio.dayOmits', omittedEntries.length, { name: largest.symbol })}
+    </AppText>
   );
 }
 

@@ -13,6 +13,8 @@ export const portfolioText = {
 
   'portfolio.total': 'Total value',
   'portfolio.today': 'Today',
+  'portfolio.dayOmits.one': 'Day change leaves out {name} (no current quote)',
+  'portfolio.dayOmits.other': 'Day change leaves out {count} holdings with no current quote',
   'portfolio.pricesAsOf': 'Prices as of {time}',
   'portfolio.holdingsAsOf': 'Holdings as of {time}',
   'portfolio.excludesHeld': 'Excludes {amount} in box trades',
@@ -40,9 +42,9 @@ export const portfolioText = {
   'portfolio.history.gain': 'Gain or loss',
   'portfolio.history.endValue': 'Ending value',
   'portfolio.history.footnote':
-    'History starts on {date}, when you first linked. An account linked later counts as a deposit. Your return is time-weighted, so deposits don’t move it. The S&P 500 excludes dividends.',
+    'History starts on {date}, when you first linked. Deposits are those your brokerage reports, plus accounts linked later. Your return is time-weighted, so deposits don’t move it. The S&P 500 excludes dividends.',
   'portfolio.history.estimated':
-    'About {amount} of net deposits is inferred from balance changes that your brokerage hasn’t itemized yet.',
+    'About {amount} of net deposits since linking is inferred from balance changes that your brokerage hasn’t itemized.',
   'portfolio.history.empty.title': 'Your history starts here',
   'portfolio.history.empty.message':
     'Tickpane records your value each trading day from {date}. The chart begins with the next one.',

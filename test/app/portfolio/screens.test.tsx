@@ -68,6 +68,21 @@ describe('the Portfolio tab', () => {
     expect(screen.getByText('Incomplete: 1 holding has no price')).toBeVisible();
   });
 
+  it('names an option that the day change omits', async () => {
+    const option = buildAllocationEntry({
+      symbol: 'AAPL 250 Call',
+      dayGain: null,
+      dayGainPct: null,
+    });
+    await renderPortfolio({ allocation: [buildAllocationEntry(), option] });
+    expect(screen.getByText(/^Day change leaves out AAPL 250 Call/)).toBeVisible();
+  });
+
+  it('has no note about the day change when every holding has a quote', async () => {
+    await renderPortfolio();
+    expect(screen.queryByText(/^Day change leaves out/)).toBeNull();
+  });
+
   it('lists short positions below the donut', async () => {
     await renderPortfolio({
       allocation: [
