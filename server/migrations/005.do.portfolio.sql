@@ -38,6 +38,7 @@ CREATE TABLE portfolio_accounts (
   positions jsonb NOT NULL,
   as_of timestamptz NOT NULL,
   activities_fetched_on date NOT NULL,
+  never_converted jsonb NOT NULL DEFAULT '[]',
   PRIMARY KEY (user_id, id)
 );
 CREATE INDEX ON portfolio_accounts (connection_id);

@@ -3,13 +3,17 @@ import { Big } from 'big.js';
 import type { Decimal } from '../decimal';
 import { isPossibleSplit } from '../market/splits';
 import { roundMoney, sumMoney, type ExchangeRates } from './money';
-import { getSecurityKey, indexBySecurity, scaleLastKnownValue } from './positions';
+import { findValueInSync, getSecurityKey, indexBySecurity, scaleLastKnownValue } from './positions';
 import { repricePosition } from './repricing';
+import type { Money } from './schemas';
 import type { MarketPrices, Position, SyncedAccount } from './types';
+
+type AccountAmounts = Pick<SyncedAccount, 'currency' | 'cash' | 'positions'>;
 
 /** The account's value for its daily snapshot, in its own currency and with every box included. */
 export function computeSnapshotValue(account: SyncedAccount, market: MarketPrices): Decimal {
-  return sumAccount(account, market.rates, (item) => repricePosition(item, market).lastKnownValue);
+  return sumAccount(account, market.rates, (item) => repricePosition(item, market).lastKnownValue)
+    .total;
 }
 
 /** The smallest flow that explains the change between two syncs, after price moves and trades. */
@@ -25,7 +29,7 @@ export function estimateFlow(
   // An expired option can settle for any amount.
   if (hasExpiredOption) return roundMoney(0);
 
-  const total = new Big(sumAccount(current, market.rates, (item) => item.lastKnownValue));
+  const total = new Big(sumAccount(current, market.rates, (item) => item.lastKnownValue).total);
   const sumPrevious = (selectBound: (...values: number[]) => number): Decimal =>
     sumAccount({ ...previous, currency: current.currency }, market.rates, (position) => {
       const values = listPossibleValues(
@@ -34,25 +38,38 @@ export function estimateFlow(
         market,
       );
       return roundMoney(selectBound(...values.map(Number)));
-    });
+    }).total;
   const minFlow = total.minus(sumPrevious(Math.max));
   const maxFlow = total.minus(sumPrevious(Math.min));
   if (minFlow.gt(0)) return roundMoney(minFlow);
   return roundMoney(maxFlow.lt(0) ? maxFlow : 0);
 }
 
-/** The first value of positions that had none at linking. Like the opening value, it is a flow. */
+/** The first value of amounts that had none at linking. Like the opening value, it is a flow. */
 export function computeOpeningFlow(
   previous: SyncedAccount,
   current: SyncedAccount,
   rates: ExchangeRates,
 ): Decimal {
-  const currentByKey = indexBySecurity(current.positions);
   const positions = previous.positions.filter(({ lastKnownValue }) => lastKnownValue === null);
-  return sumAccount({ currency: current.currency, cash: [], positions }, rates, (position) => {
-    const currentPosition = currentByKey.get(getSecurityKey(position));
-    return currentPosition ? scaleLastKnownValue(currentPosition, position.quantity) : null;
-  });
+  const unvalued = { currency: current.currency, cash: previous.neverConverted, positions };
+  return sumAccount(
+    unvalued,
+    rates,
+    (position) => findValueInSync(position, previous.positions, current) ?? null,
+  ).total;
+}
+
+/** See `SyncedAccount.neverConverted`. */
+export function listNeverConverted(
+  previous: SyncedAccount | undefined,
+  current: AccountAmounts,
+  rates: ExchangeRates,
+): Money[] {
+  const { unconverted } = sumAccount(current, rates, (position) => position.lastKnownValue);
+  if (!previous) return unconverted;
+  const currencies = previous.neverConverted.map(({ currency }) => currency);
+  return unconverted.filter(({ currency }) => currencies.includes(currency));
 }
 
 /** What a position of the previous sync, or the proceeds of its sale, can be worth now. */
@@ -73,13 +90,13 @@ function listPossibleValues(
 }
 
 function sumAccount(
-  { currency, cash, positions }: Pick<SyncedAccount, 'currency' | 'cash' | 'positions'>,
+  { currency, cash, positions }: AccountAmounts,
   rates: ExchangeRates,
   getValue: (position: Position) => Decimal | null,
-): Decimal {
+): { total: Decimal; unconverted: Money[] } {
   const values = positions.map((position) => ({
     currency: position.currency,
     amount: getValue(position) ?? '0',
   }));
-  return sumMoney([...cash, ...values], currency, rates).total;
+  return sumMoney([...cash, ...values], currency, rates);
 }

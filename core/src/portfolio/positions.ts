@@ -19,6 +19,10 @@ import type {
   SyncedAccount,
 } from './types';
 
+type SyncedHoldings = Pick<SyncedAccount, 'cash' | 'positions'>;
+
+const UNREPORTED_CASH_NAME = 'Cash not reported';
+
 /** Identifies a security across accounts and syncs. */
 export function getSecurityKey({ quoteSymbol, symbol, currency }: ReportedPosition): string {
   return `${quoteSymbol ?? symbol}:${currency}`;
@@ -35,6 +39,29 @@ export function scaleLastKnownValue(position: Position, quantity: Decimal | null
   return divideAmount(new Big(lastKnownValue).times(quantity), position.quantity);
 }
 
+/**
+ * What `position`, one of `accountPositions`, is worth according to `otherSync` of its account.
+ * Undefined if that sync does not hold it.
+ */
+export function findValueInSync(
+  position: ReportedPosition,
+  accountPositions: readonly ReportedPosition[],
+  otherSync: SyncedHoldings,
+): Decimal | null | undefined {
+  const match = otherSync.positions.find(
+    (other) => getSecurityKey(other) === getSecurityKey(position),
+  );
+  if (match) return scaleLastKnownValue(match, position.quantity);
+
+  const balance = otherSync.cash.find(({ currency }) => currency === position.currency);
+  if (!balance || position.name !== UNREPORTED_CASH_NAME) return undefined;
+  // A reported balance includes the cash equivalents that are listed beside an unreported one.
+  const cashEquivalentValues = accountPositions
+    .filter(({ isCashEquivalent, currency }) => isCashEquivalent && currency === balance.currency)
+    .map((equivalent) => computePositionValue(equivalent, equivalent.price) ?? 0);
+  return roundMoney(new Big(balance.amount).minus(sumDecimals(cashEquivalentValues)));
+}
+
 /** The value of `position` at `price`, or null when any factor is unknown. */
 export function computePositionValue(
   { quantity, multiplier }: ReportedPosition,
@@ -44,13 +71,13 @@ export function computePositionValue(
   return roundMoney(new Big(quantity).times(price).times(multiplier));
 }
 
-/** Values one account's report. `previousPositions` are those of its last sync, if any. */
+/** Values one account's report. `previous` is its last sync, if any. */
 export function valueReportedHoldings(
   accountId: string,
   report: ReportedHoldings,
-  previousPositions: readonly Position[] | undefined,
+  previous: SyncedHoldings | undefined,
   rates: ExchangeRates,
-): Pick<SyncedAccount, 'cash' | 'positions'> {
+): SyncedHoldings {
   const cash = report.cash.flatMap(({ currency, amount }) =>
     amount ? [{ currency, amount }] : [],
   );
@@ -58,12 +85,11 @@ export function valueReportedHoldings(
   const remainderValues = apportionRemainder(report.total, cash, positions, rates);
   // Three legs of a box can be worth many times the whole, so a box is valued whole or not at all.
   const unpricedBoxes = positions.filter(({ price }) => price === null).map(({ box }) => box);
-  const previousByKey = previousPositions && indexBySecurity(previousPositions);
 
   function findLastKnownValue(position: ReportedPosition): Decimal | null {
-    if (!previousByKey) return null;
-    const previous = previousByKey.get(getSecurityKey(position));
-    return previous ? scaleLastKnownValue(previous, position.quantity) : roundMoney(0);
+    if (!previous) return null;
+    const previousValue = findValueInSync(position, positions, previous);
+    return previousValue === undefined ? roundMoney(0) : previousValue;
   }
 
   function valuePosition(position: BoxedPosition): Position {

@@ -64,6 +64,8 @@ export interface SyncedAccount {
   readonly asOf: Instant;
   readonly cash: readonly Money[];
   readonly positions: readonly Position[];
+  /** Amounts that the snapshots omit because their currency has had no rate since linking. */
+  readonly neverConverted: readonly Money[];
 }
 
 export type SessionQuote = Quote & { readonly sessionDate: IsoDate };

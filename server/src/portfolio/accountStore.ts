@@ -12,6 +12,7 @@ export async function listAccounts(database: Queryable, userId: string): Promise
   const { rows } = await database.query<Omit<StoredAccount, 'asOf'> & { asOf: Date }>(
     `SELECT accounts.id, connection_id AS "connectionId", name, currency, cash, positions,
             as_of AS "asOf", activities_fetched_on AS "activitiesFetchedOn",
+            never_converted AS "neverConverted",
             connections.state = 'error' AS "isConnectionFailing"
      FROM portfolio_accounts accounts
      JOIN brokerage_connections connections ON connections.id = connection_id
@@ -24,17 +25,18 @@ export async function listAccounts(database: Queryable, userId: string): Promise
 export async function saveAccount(
   transaction: Queryable,
   userId: string,
-  { id, connectionId, name, currency, cash, positions, asOf }: SyncedAccount,
+  { id, connectionId, name, currency, cash, positions, neverConverted, asOf }: SyncedAccount,
   activitiesFetchedOn: IsoDate,
 ): Promise<void> {
-  const holdingsJson = [JSON.stringify(cash), JSON.stringify(positions)];
+  const holdingsJson = [cash, positions, neverConverted].map((value) => JSON.stringify(value));
   await transaction.query(
     `INSERT INTO portfolio_accounts
-       (user_id, id, connection_id, name, currency, cash, positions, as_of, activities_fetched_on)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+       (user_id, id, connection_id, name, currency, cash, positions, never_converted, as_of,
+        activities_fetched_on)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
      ON CONFLICT (user_id, id) DO UPDATE
-     SET (connection_id, name, currency, cash, positions, as_of, activities_fetched_on) =
-       ($3, $4, $5, $6, $7, $8, $9)`,
+     SET (connection_id, name, currency, cash, positions, never_converted, as_of,
+          activities_fetched_on) = ($3, $4, $5, $6, $7, $8, $9, $10)`,
     [userId, id, connectionId, name, currency, ...holdingsJson, asOf, activitiesFetchedOn],
   );
 }

@@ -1,4 +1,5 @@
 import {
+  listNeverConverted,
   toInstant,
   valueReportedHoldings,
   type IsoDate,
@@ -62,8 +63,17 @@ async function saveFetchedAccount(
   const { id, name, currency, asOf, activities } = fetched;
   if (!previous && !activities) throw new Error(`Account ${id} was removed during its sync`);
 
-  const holdings = valueReportedHoldings(id, fetched, previous?.positions, market.rates);
-  const account = { id, connectionId: connection.id, name, currency, asOf, ...holdings };
+  const holdings = valueReportedHoldings(id, fetched, previous, market.rates);
+  const neverConverted = listNeverConverted(previous, { currency, ...holdings }, market.rates);
+  const account = {
+    id,
+    connectionId: connection.id,
+    name,
+    currency,
+    asOf,
+    neverConverted,
+    ...holdings,
+  };
 
   await saveAccount(transaction, userId, account, today);
   if (activities) await replaceActivities(transaction, userId, account, activities, market.rates);

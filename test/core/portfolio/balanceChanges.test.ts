@@ -1,4 +1,4 @@
-import { computeOpeningFlow, estimateFlow } from '@tickpane/core';
+import { computeOpeningFlow, computeSnapshotValue, estimateFlow } from '@tickpane/core';
 import { describe, expect, it } from 'vitest';
 
 import { BOX_EXPIRY, buildMarket, buildOption, buildShares, buildSyncedAccount } from './builders';
@@ -60,5 +60,28 @@ describe('computeOpeningFlow', () => {
   it('is zero for a position that was bought after linking', () => {
     const unpricedAccount = buildShareAccount(0, 100, null, buildSyncedAccount({ cash: 5000 }));
     expect(computeOpeningFlow(unpricedAccount, pricedAccount, {})).toBe('0.00');
+  });
+
+  it('is the first amount of a cash balance that was unreported at linking', () => {
+    const linkedAccount = buildSyncedAccount({ cash: null });
+    expect(computeOpeningFlow(linkedAccount, buildSyncedAccount({ cash: 3000 }), {})).toBe(
+      '3000.00',
+    );
+  });
+
+  it('is the first value of a currency that had no rate at linking', () => {
+    const account = buildSyncedAccount({
+      positions: [buildShares('7203.T', 100, 1500, { currency: 'JPY' })],
+    });
+    expect(computeOpeningFlow(account, account, { JPY: '150' })).toBe('1000.00');
+  });
+});
+
+describe('computeSnapshotValue', () => {
+  it('keeps the last cash balance, counting its sweep fund once, while none is reported', () => {
+    const positions = [buildShares('SWEEP', 2500, 1, { isCashEquivalent: true })];
+    const previous = buildSyncedAccount({ cash: 3000, positions });
+    const account = buildSyncedAccount({ cash: null, positions, previous });
+    expect(computeSnapshotValue(account, buildMarket())).toBe('3000.00');
   });
 });

@@ -1,4 +1,5 @@
 import {
+  listNeverConverted,
   valuePortfolio,
   valueReportedHoldings,
   type AccountSnapshot,
@@ -79,7 +80,7 @@ export function buildSyncedAccount({
     cash: [{ currency, amount: cash === null ? null : String(cash) }],
     positions,
   };
-  const holdings = valueReportedHoldings(id, report, previous?.positions, {});
+  const holdings = valueReportedHoldings(id, report, previous, {});
   return {
     id,
     connectionId: 'connection',
@@ -87,6 +88,7 @@ export function buildSyncedAccount({
     currency,
     asOf: MARKET_OPEN_INSTANT,
     ...holdings,
+    neverConverted: listNeverConverted(previous, { currency, ...holdings }, {}),
   };
 }
 
