@@ -32,8 +32,9 @@ export type Quote = v.InferOutput<typeof QuoteSchema>;
 export const QuotesResponseSchema = v.object({
   quotes: v.array(QuoteSchema),
   missing: v.array(v.string()),
+  /** Present when the gateway failed for every symbol, so `quotes` are the last good ones. */
+  isOutage: v.optional(v.literal(true)),
 });
-export type QuotesResponse = v.InferOutput<typeof QuotesResponseSchema>;
 
 /** What Stock Detail shows beyond the quote. */
 export const QuoteDetailSchema = v.object({

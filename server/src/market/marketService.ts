@@ -26,7 +26,7 @@ export interface MarketService {
   readonly calendar: ExchangeCalendar;
   /** Takes any number of symbols. A quote is refetched after 30 seconds while it can change. */
   getQuotes(symbols: readonly string[]): Promise<Map<string, MarketQuote>>;
-  /** A serialized `QuotesResponse`. Unlike `getQuotes`, it does not wait for a slow provider. */
+  /** The serialized `/quotes` reply. Unlike `getQuotes`, it does not wait for a slow provider. */
   getQuotesJson(symbols: readonly string[]): Promise<Buffer>;
   /** Null for an unknown symbol. */
   getQuoteDetail(symbol: string): Promise<QuoteDetail | null>;
@@ -68,7 +68,8 @@ export function createMarketService(dependencies: MarketDependencies): MarketSer
         .map((record) => record?.value?.fragment)
         .filter((fragment) => fragment !== undefined);
       const missing = symbols.filter((_symbol, index) => !records[index]?.value);
-      return joinQuoteFragments(fragments, missing);
+      const isOutage = records.every((record) => record && record.failureCount > 0);
+      return joinQuoteFragments(fragments, isOutage ? { missing, isOutage } : { missing });
     },
     getQuoteDetail: caches.details.getValue,
     getBars: (symbol, range) => caches.bars.getValue(getBarsKey(symbol, range)),

@@ -9,14 +9,14 @@ export function encodeQuoteFragment(quote: Quote): Uint8Array {
   return textEncoder.encode(`,${JSON.stringify(quote)}`);
 }
 
-/** Joins encoded quotes into a `QuotesResponse` without serializing them again. */
+/** Joins encoded quotes into the `/quotes` reply without serializing them again. */
 export function joinQuoteFragments(
   fragments: readonly Uint8Array[],
-  missing: readonly string[],
+  otherFields: { readonly missing: readonly string[]; readonly isOutage?: true },
 ): Buffer {
   return Buffer.concat([
     RESPONSE_START,
     ...fragments.map((fragment, index) => (index === 0 ? fragment.subarray(1) : fragment)),
-    Buffer.from(`],"missing":${JSON.stringify(missing)}}`),
+    Buffer.from(`],${JSON.stringify(otherFields).slice(1)}`),
   ]);
 }

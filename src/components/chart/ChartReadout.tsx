@@ -25,6 +25,8 @@ const PRICE_COLUMNS = [
 const READOUT_TEXT_PROPS = {
   variant: 'caption',
   maxFontSizeMultiplier: 1.2,
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
   isNumeric: true,
 } as const;
 
@@ -49,7 +51,7 @@ export function ChartReadout({ series, listing, sharedIndex, children }: ChartRe
       {bar && (
         <View
           testID="chart-readout"
-          style={tw('absolute -inset-px flex-row items-center gap-3 bg-surface')}
+          style={tw('absolute -inset-px flex-row items-center gap-2 bg-surface')}
         >
           <BarReadout series={series} listing={listing} bar={bar} />
         </View>

@@ -19,7 +19,7 @@ export function MoveTiles({ moves }: { readonly moves: readonly MoveTile[] }) {
           <View
             key={name}
             accessible
-            style={tw('min-w-[30%] grow basis-0 rounded-xl px-3 py-2.5', `bg-${tint}`)}
+            style={tw('min-w-[31%] grow rounded-xl px-3 py-2.5', `bg-${tint}`)}
           >
             <AppText variant="caption">{name}</AppText>
             <AppText variant="subheading" color={color} isNumeric>

@@ -24,7 +24,7 @@ export function SessionBar({ session }: { readonly session: TradingSession }) {
             <View style={tw('h-1.5 overflow-hidden rounded-full bg-line')}>
               <View
                 style={[
-                  tw('h-full rounded-full', isRegular ? 'bg-accent' : 'bg-line-strong'),
+                  tw('h-full rounded-full', progress < 1 ? 'bg-accent' : 'bg-line-strong'),
                   { width: `${Math.min(Math.max(progress, 0), 1) * 100}%` },
                 ]}
               />

@@ -44,7 +44,7 @@ export function KeyStats({ quote, detail }: KeyStatsProps) {
             <View
               key={label}
               accessible
-              style={tw('grow basis-[45%] rounded-xl bg-muted px-3 py-2.5')}
+              style={tw('min-w-[48%] grow rounded-xl bg-muted px-3 py-2.5')}
             >
               <AppText variant="caption" color="secondary">
                 {label}

@@ -31,7 +31,7 @@ export const marketText = {
   'stock.stats.marketCap': 'Market cap',
   'stock.lists.add': 'Add to a list',
   'stock.lists.edit': 'Edit lists with {symbol}',
-  'stock.lists.title': 'Lists with {symbol}',
+  'stock.lists.title': 'Choose lists for {symbol}',
   'stock.unknown.title': 'No prices for {symbol}',
   'stock.unknown.message': 'The symbol may be misspelled, renamed or no longer traded.',
   'stock.unknown.search': 'Search symbols',

@@ -76,7 +76,11 @@ describe.each(Object.entries(FAULTS))('while the gateway %s', (_fault, faultHand
     const symbol = createSymbol();
     gateway.setListing(symbol);
     gateway.setHandler('*', faultHandler);
-    expect(await getQuotes(stack, symbol)).toEqual({ quotes: [], missing: [symbol] });
+    expect(await getQuotes(stack, symbol)).toEqual({
+      quotes: [],
+      missing: [symbol],
+      isOutage: true,
+    });
 
     gateway.setHandler('*');
     advanceClock(stack, 10);
