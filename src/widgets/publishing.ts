@@ -10,7 +10,7 @@ import { getWidgetSetups, useWidgetSetupsStore } from '@/stores/widgetSetups';
 import { listNumberedSetups } from './numberedSetups';
 import { getWidgetData, subscribeToWidgetData } from './widgetData';
 
-// Lets the screen paint an edit first, and merges the store updates of one action.
+// Lets the screen paint changed data first, and merges the store updates of one action.
 const PUBLISH_DELAY_MS = 20;
 
 let publishTimer: ReturnType<typeof setTimeout> | undefined;
@@ -21,7 +21,7 @@ let isRunQueued = false;
 export async function startWidgetPublishing(): Promise<() => void> {
   await waitForHydration();
   const unsubscribeFromData = subscribeToWidgetData(schedulePublish);
-  const unsubscribeFromSetups = useWidgetSetupsStore.subscribe(schedulePublish);
+  const unsubscribeFromSetups = useWidgetSetupsStore.subscribe(publishWidgets);
   schedulePublish();
   return () => {
     unsubscribeFromData();

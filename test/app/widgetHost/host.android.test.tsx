@@ -114,7 +114,7 @@ describe('the configuration screen', () => {
   test('saving draws the widget before it reports success', async () => {
     AndroidWidget.finishWidgetConfiguration.mockImplementation(getDrawnJson);
     renderConfigureRoot();
-    fireEvent.press(await screen.findByText('Terminal'));
+    fireEvent.press(await screen.findByRole('radio', { name: 'Terminal' }));
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
     await waitFor(() =>

@@ -136,7 +136,6 @@ describe('publishing', () => {
   });
 
   test.each([
-    ['setup', addSetup, { setups: [{ type: 'watchlist' }] }],
     ['list', () => createWatchlist('Tech'), { data: { watchlists: [{ name: 'Tech' }] } }],
     ['quote', () => saveQuotes([buildQuote()]), { data: { quotes: { AAPL: buildQuote() } } }],
     ['setting', () => updateSettings({ hideAmounts: true }), { data: { hideAmounts: true } }],
@@ -154,6 +153,12 @@ describe('publishing', () => {
     makeChange();
     await jest.advanceTimersByTimeAsync(100);
     expect(publish.mock.calls).toMatchObject([[expected]]);
+  });
+
+  test('a changed setup is published without a delay', async () => {
+    addSetup();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(publish.mock.calls).toMatchObject([[{ setups: [{ type: 'watchlist' }] }]]);
   });
 
   test('a burst of changes is published once', async () => {
