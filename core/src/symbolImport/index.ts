@@ -1,3 +1,3 @@
 export * from './importLimits';
-export { SKIP_REASONS, type SkipReason } from './readSymbolCell';
+export { SKIP_REASONS } from './readSymbolCell';
 export * from './readSymbolList';

@@ -11,7 +11,12 @@ export const SKIP_REASONS = [
 ] as const;
 export type SkipReason = (typeof SKIP_REASONS)[number];
 
-export type CellResult = { readonly symbol: string } | { readonly reason: SkipReason };
+export interface SkippedEntry {
+  readonly text: string;
+  readonly reason: SkipReason;
+}
+
+export type ImportEntry = { readonly symbol: string } | SkippedEntry;
 
 /** Stricter than `isValidSymbol`, so that words and numbers in a file are not taken for symbols. */
 const LISTING_PATTERN = new RegExp(
@@ -36,15 +41,15 @@ const SKIP_PATTERNS: readonly (readonly [SkipReason, RegExp])[] = [
 ];
 
 /** Converts one cell, in any supported vendor's notation, to the gateway's symbol. */
-export function readSymbolCell(cell: string): CellResult {
+export function readSymbolCell(cell: string): ImportEntry {
   const text = cell.toUpperCase();
   const skipRule = SKIP_PATTERNS.find(([, pattern]) => pattern.test(text));
-  if (skipRule) return { reason: skipRule[0] };
+  if (skipRule) return { text: cell, reason: skipRule[0] };
 
   const symbol = normalizeSymbol(
     text.includes(':') ? convertExchangeSymbol(text) : convertBareSymbol(text),
   );
-  return LISTING_PATTERN.test(symbol) ? { symbol } : { reason: 'unsupported' };
+  return LISTING_PATTERN.test(symbol) ? { symbol } : { text: cell, reason: 'unsupported' };
 }
 
 /** Accepts cashtags (`$AAPL`), brokers' index names (`$SPX`, `.DJI`) and spaced classes (`BRK B`). */

@@ -1,12 +1,7 @@
 import Papa from 'papaparse';
 
 import { assertImportableText, ImportError } from './importLimits';
-import { readSymbolCell, type SkipReason } from './readSymbolCell';
-
-export interface SkippedEntry {
-  readonly text: string;
-  readonly reason: SkipReason;
-}
+import { readSymbolCell, type ImportEntry, type SkippedEntry } from './readSymbolCell';
 
 export interface SymbolList {
   /** In the gateway's spelling and the file's order, without repeats. */
@@ -23,23 +18,26 @@ const HEADER_PATTERN = new RegExp(
   'im',
 );
 
+/** TradingView's `###SECTION`, a `# comment`, or a `Label:`. */
+const SECTION_PATTERN = /^#[# ]|:$/;
+const LABEL_PREFIX_PATTERN = /^.*\b(watchlist|stocks|symbols|tickers):\s+/i;
 const TITLE_PATTERN =
-  /:$|^sep=|\b(watch ?lists?|lists?|portfolio|stocks|symbols|tickers|holdings|positions|export(ed)?|report|generated)\b/i;
-const PROSE_PATTERN = /[a-z]\S*\s+[A-Z]/;
+  /^sep=|\b(watch ?lists?|lists?|portfolio|stocks|symbols|tickers|holdings|positions|export(ed)?|report|generated)\b/i;
+const PROSE_PATTERN = /[a-z]\S{0,20}\s+[A-Z]/;
 const SPACED_CLASS_PATTERN = /^[a-z]{2,5} [ab]$/i;
+const MIN_FOOTNOTE_WORD_COUNT = 5;
 
 /**
  * Reads a plain list of symbols, a TradingView list, or any table with a symbol or ticker column.
- * Throws `ImportError` if `text` is too large or is not text.
+ * Only titles, headers and footnotes go unreported. Throws `ImportError` if `text` is unreadable.
  */
 export function readSymbolList(text: string): SymbolList {
   assertImportableText(text);
   const symbols = new Set<string>();
   const skipped: SkippedEntry[] = [];
-  for (const cell of extractCells(normalizeWhitespace(text))) {
-    const result = readSymbolCell(cell);
-    if ('symbol' in result) symbols.add(result.symbol);
-    else skipped.push({ text: cell, reason: result.reason });
+  for (const entry of readEntries(normalizeWhitespace(text))) {
+    if ('symbol' in entry) symbols.add(entry.symbol);
+    else skipped.push(entry);
   }
   return { symbols: [...symbols], skipped };
 }
@@ -47,83 +45,91 @@ export function readSymbolList(text: string): SymbolList {
 function normalizeWhitespace(text: string): string {
   return text
     .replace(/\r\n?/g, '\n')
-    .replace(/[\u00A0\u200B\uFEFF]/g, ' ')
-    .trimStart();
+    .replace(/\u00A0/g, ' ')
+    .replace(/[\u200B\uFEFF]/g, '');
 }
 
-function extractCells(text: string): string[] {
+function readEntries(text: string): ImportEntry[] {
   const header = HEADER_PATTERN.exec(text);
-  if (!header) return extractListCells(text);
-
   // The header gives the delimiter, because title lines defeat Papa Parse's own detection.
-  const delimiter = header[1] ?? header[2];
-  if (!delimiter) return extractListCells(text.slice(header.index + header[0].length));
+  const delimiter = header?.[1] ?? header?.[2];
+  if (!header || !delimiter) return readListEntries(text);
   const headerLineIndex = text.lastIndexOf('\n', header.index) + 1;
-  return extractTableCells(parseRows(text.slice(headerLineIndex), delimiter));
+  return readTableEntries(parseRows(text.slice(headerLineIndex), delimiter));
 }
 
-/** A file can hold one table per account, each with its own title and header. */
-function extractTableCells(rows: readonly string[][]): string[] {
-  const cells: string[] = [];
-  const columnIndex = rows[0]?.findIndex(isColumnName) ?? 0;
+/** A file can hold one table per account, each with its own title, header and column order. */
+function readTableEntries(rows: readonly string[][]): ImportEntry[] {
+  const entries: ImportEntry[] = [];
+  const columnName = rows[0]?.find(isColumnName);
+  let columnIndex = 0;
   rows.forEach((row, rowIndex) => {
-    const cell = trimCell(row[columnIndex]);
-    if (isColumnName(cell)) return;
-
-    const otherCell = row.find((other, index) => index !== columnIndex && other.trim());
-    if (otherCell !== undefined) {
-      // A data row with no symbol is reported by its other cells instead of being dropped.
-      cells.push(cell || describeRow(row));
-    } else if (cell && !isTitle(cell) && !isColumnName(rows[rowIndex + 1]?.[columnIndex])) {
-      cells.push(cell);
+    if (isColumnName(row[columnIndex]) || row.some((cell) => cell === columnName)) {
+      columnIndex = row.findIndex(isColumnName);
+    } else if (!isTitleOrFootnote(row, rows[rowIndex + 1])) {
+      const cell = trimCell(row[columnIndex]);
+      entries.push(cell ? readSymbolCell(cell) : { text: describeRow(row), reason: 'unsupported' });
     }
   });
-  return cells.filter(Boolean);
+  return entries;
 }
 
-/** Empty for a title or footnote, which fills a single cell. */
+function isTitleOrFootnote(row: readonly string[], nextRow: readonly string[] = []): boolean {
+  if (row.some((cell, index) => index > 0 && cell.trim())) return false;
+  if (nextRow.some(isColumnName)) return true;
+  const [text = ''] = row;
+  const isProse = TITLE_PATTERN.test(text) || text.split(' ').length >= MIN_FOOTNOTE_WORD_COUNT;
+  // A row with a delimiter may be a holding whose other cells are empty.
+  return SECTION_PATTERN.test(text) || (isProse && row.length === 1);
+}
+
 function describeRow(row: readonly string[]): string {
-  const filledCells = row.map(trimCell).filter(Boolean);
-  return filledCells.length > 1 ? filledCells.slice(0, 3).join(' · ') : '';
+  return row.map(trimCell).filter(Boolean).slice(0, 3).join(' · ');
 }
 
-function extractListCells(text: string): string[] {
+function readListEntries(text: string): ImportEntry[] {
   const cells = parseRows(text.replace(/[;\t|]/g, ','), ',')
     .flat()
-    .map(trimCell);
-  return cells
-    .filter((cell) => cell && !cell.startsWith('#'))
-    .map((cell) => cell.replace(/^.*\b(watchlist|stocks|symbols|tickers):\s+/i, ''))
-    .filter((cell) => !TITLE_PATTERN.test(cell))
-    .flatMap((cell) => (isSpaceSeparatedList(cell) ? cell.split(/\s+/) : cell));
+    .map((cell) => trimCell(cell).replace(LABEL_PREFIX_PATTERN, ''))
+    .filter((cell) => cell && !SECTION_PATTERN.test(cell));
+  return removeLeadingTitles(cells)
+    .filter((cell) => !isColumnName(cell))
+    .flatMap((cell) => (isSpaceSeparatedList(cell) ? cell.split(/\s+/) : cell))
+    .map(readSymbolCell);
 }
 
-/** True for `AAPL MSFT`; false for `Apple Inc.`, `BRK B` and `KO MAR 19 2027 $65 CALL`. */
+/** After the first entry, text such as `Acme Holdings` may name a holding, so it is kept. */
+function removeLeadingTitles(cells: readonly string[]): string[] {
+  const headerIndex = cells.findIndex(isColumnName);
+  const firstEntryIndex = cells.findIndex((cell, index) => {
+    if (index > headerIndex) return !TITLE_PATTERN.test(cell);
+    // The line directly above a header is its title, even if it looks like a symbol.
+    return index < headerIndex - 1 && 'symbol' in readSymbolCell(cell);
+  });
+  return firstEntryIndex === -1 ? [] : cells.slice(firstEntryIndex);
+}
+
+/** True for `AAPL MSFT`; false for `Apple Inc.`, `my list`, `BRK B` and `KO MAR 19 $65 CALL`. */
 function isSpaceSeparatedList(cell: string): boolean {
-  if (!cell.includes(' ') || PROSE_PATTERN.test(cell) || SPACED_CLASS_PATTERN.test(cell))
-    return false;
+  const phrasePatterns = [PROSE_PATTERN, TITLE_PATTERN, SPACED_CLASS_PATTERN];
+  if (!cell.includes(' ') || phrasePatterns.some((pattern) => pattern.test(cell))) return false;
   return cell.split(/\s+/).every((word) => {
-    const result = readSymbolCell(word);
-    return 'symbol' in result || result.reason !== 'unsupported' || word.includes(':');
+    const entry = readSymbolCell(word);
+    return 'symbol' in entry || entry.reason !== 'unsupported' || word.includes(':');
   });
 }
 
 function parseRows(text: string, delimiter: string): string[][] {
-  const { data, errors } = Papa.parse<string[]>(text, {
-    delimiter,
-    newline: '\n',
-    skipEmptyLines: true,
-  });
-  // An unclosed quote would swallow every row after it.
-  const quoteError = errors.find((error) => error.code === 'MissingQuotes');
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  // An unclosed quote merges the following rows into its cell, up to the next quote or the end.
+  const quoteError = errors.find(
+    ({ code, row = 0 }) =>
+      code === 'MissingQuotes' || data[row]?.some((cell) => cell.includes('\n')),
+  );
   if (quoteError) {
     throw new ImportError('unclosedQuote', `Unclosed quote in row ${(quoteError.row ?? 0) + 1}`);
   }
-  return data;
-}
-
-function isTitle(cell: string): boolean {
-  return TITLE_PATTERN.test(cell) || cell.split(' ').length > 4;
+  return data.filter((row) => row.some((cell) => cell.trim()));
 }
 
 function isColumnName(cell: string | undefined): boolean {

@@ -39,7 +39,7 @@ const EXCHANGE_SUFFIXES: Readonly<Record<string, string>> = {
 
 /** Converts TradingView's `EXCHANGE:TICKER`. Returns an empty string if there is no equivalent. */
 export function convertExchangeSymbol(text: string): string {
-  const [exchange = '', ticker = ''] = text.split(/\s*:\s*/);
+  const [exchange = '', ticker = ''] = text.split(':').map((part) => part.trim());
 
   const suffix = EXCHANGE_SUFFIXES[exchange];
   if (suffix === 'HK') return `${ticker.padStart(4, '0')}.HK`;

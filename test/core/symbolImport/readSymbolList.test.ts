@@ -14,6 +14,8 @@ describe('a plain list', () => {
     ['a title', 'My watchlist\n\nPEP\nBF B\nBP.L'],
     ['a title on the same line', 'Tickers: PEP, BF.B, BP.L'],
     ['a one-column header', '\uFEFF"Ticker"\n"PEP"\n"BF.B"\n"BP.L"'],
+    ['titles above a one-column header', 'Jan 6, 2027\nTech\nSymbol\nPEP\nBF.B\nBP.L'],
+    ['a heading between its symbols', 'PEP\nBF.B\nTickers\nBP.L'],
     ['cashtags', '$PEP $BF.B $BP.L'],
     ['repeats', 'PEP,BF.B,pep,BF/B,BP.L'],
   ])('reads the same with %s', (_label, text) => {
@@ -25,6 +27,14 @@ describe('a plain list', () => {
       symbols: ['PEP'],
       skipped: [{ text: 'Ford Motor', reason: 'unsupported' }],
     });
+  });
+
+  it.each(['Acme Holdings', 'old list', '#KO'])('reports %s instead of dropping it', (text) => {
+    expect(readSymbolList(`PEP\n${text}`).skipped).toEqual([{ text, reason: 'unsupported' }]);
+  });
+
+  it('reads a cell of a million letters without quadratic backtracking', () => {
+    expect(readSymbolList(`${'a'.repeat(1_000_000)} 1`).skipped).toHaveLength(1);
   });
 });
 
@@ -38,6 +48,8 @@ describe('a table', () => {
       'a footnote',
       'Symbol,Price\nPEP,1\nBF.B,2\nBP.L,3\n\n"Prices are from the last close, in dollars."',
     ],
+    ['an unnamed first column', '\tSymbol\n1\tPEP\n2\tBF.B\n3\tBP.L'],
+    ['two column orders', 'Symbol,Qty\nPEP,1\nName,Symbol\nRye,BF.B\nOil,BP.L'],
     ['one table per account', 'Joint\nSymbol,Qty\nPEP,1\n\nRoth\nSymbol,Qty\nBF.B,2\nBP.L,3'],
   ])('reads the same with %s', (_label, text) => {
     expect(readSymbolList(text)).toEqual(CLEAN_RESULT);
@@ -61,9 +73,12 @@ describe('a table', () => {
     });
   });
 
-  it('reports a data row that has no symbol', () => {
-    expect(readSymbolList('Symbol,Name,Value\n,Private fund,500').skipped).toEqual([
-      { text: 'Private fund · 500', reason: 'unsupported' },
+  it.each([
+    ['Private fund,,500', 'Private fund · 500'],
+    ['Acme Holdings,,', 'Acme Holdings'],
+  ])('reports the row %s, which has no symbol', (row, text) => {
+    expect(readSymbolList(`Name,Symbol,Value\n${row}`).skipped).toEqual([
+      { text, reason: 'unsupported' },
     ]);
   });
 
@@ -100,6 +115,7 @@ describe('a refused file', () => {
     ['notText', 'PK\u0003\u0004\u0000\u0000'],
     ['notText', '%PDF-1.7'],
     ['unclosedQuote', 'Symbol,Name\nPEP,"Soda\nKO,Cola'],
+    ['unclosedQuote', 'Symbol,Name\nPEP,"Soda\nKO,Cola\nT,"Phones"\nV,Cards'],
   ])('fails with the code %s', (code, text) => {
     expect(() => readSymbolList(text)).toThrow(expect.objectContaining({ code }));
   });
