@@ -1,4 +1,4 @@
-import { configure, renderRouter } from 'expo-router/testing-library';
+import { configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -8,4 +8,8 @@ export function renderApp(initialUrl = '/') {
   // renderRouter enables fake timers, but requests to the fake server need real ones.
   jest.useRealTimers();
   return result;
+}
+
+export async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
 }

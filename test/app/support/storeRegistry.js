@@ -13,4 +13,8 @@ function resetStores() {
   for (const store of stores) store.setState(store.getInitialState(), true);
 }
 
-module.exports = { resetStores, trackStores };
+function getStoreStates() {
+  return stores.map((store) => store.getState());
+}
+
+module.exports = { getStoreStates, resetStores, trackStores };

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanupAsync } from '@testing-library/react-native';
 
 import { queryClient } from '@/lib/api/queryClient';
 import { flushStores, waitForHydration } from '@/lib/storage/persistedStore';
@@ -52,6 +53,7 @@ export function setUpTestApp() {
   });
 
   afterEach(async () => {
+    await cleanupAsync();
     queryClient.clear();
     await app.server.close();
   });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { completeOnboarding } from '@/stores/onboarding';
 import { saveQuotes } from '@/stores/quotes';
@@ -6,7 +6,7 @@ import { getWatchlists, replaceWatchlists } from '@/stores/watchlists';
 
 import { buildQuote } from '../../fixtures/market';
 import { buildWatchlist } from '../../fixtures/watchlists';
-import { renderApp } from '../support/renderApp';
+import { pressButton, renderApp } from '../support/renderApp';
 import { setUpTestApp } from '../support/testApp';
 
 const app = setUpTestApp();
@@ -14,10 +14,6 @@ const tech = buildWatchlist('Tech', ['AAPL', 'MSFT', 'NVDA']);
 
 const getRowLabels = () =>
   screen.getAllByTestId('quote-row').map((row) => row.props.accessibilityLabel);
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('before onboarding', () => {
   it('leads from the notice to an empty Watchlists screen', async () => {
