@@ -2,6 +2,9 @@ import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
 import { waitForHydration } from '@/lib/storage/persistedStore';
+// A release build evaluates each route's module on its first render, which is too late to start
+// loading a store. Every other persisted store is already imported by the root layout.
+import '@/stores/onboarding';
 import { APP_FONTS } from '@/theme/fonts';
 import { WIDGET_FONTS } from '@/widgets/preview/fonts';
 

@@ -16,7 +16,10 @@ interface PersistedStoreOptions<State> extends ValueFormat<State> {
 const pendingHydrations: Promise<void>[] = [];
 const flushCallbacks: (() => Promise<void>)[] = [];
 
-/** A zustand store that loads from its own AsyncStorage key and saves after each change. */
+/**
+ * A zustand store that loads from its own AsyncStorage key and saves after each change. Nothing is
+ * written until the stored value has been read, and that value replaces any earlier change.
+ */
 export function createPersistedStore<State extends object>(
   options: PersistedStoreOptions<State>,
 ): PersistedStore<State> {
@@ -24,30 +27,35 @@ export function createPersistedStore<State extends object>(
   const isUserData = !isCacheKey(key);
   const store = create<State>(() => initialState);
   let savedState = initialState;
-  let isWritable = false;
+  let isHydrated = false;
+
+  function reportUnreadableValue(): void {
+    if (isUserData) setHasUnreadableData(true);
+  }
 
   async function hydrateState(): Promise<void> {
-    const result = await readValue(options).catch(() => null);
-    isWritable = result !== null;
-    if (result?.status === 'found') {
-      savedState = result.state;
-      store.setState(result.state, true);
-    } else if (result?.status !== 'absent' && isUserData) {
-      setHasUnreadableData(true);
-    }
+    const result = await readValue(options);
+    isHydrated = true;
+    if (result.status === 'quarantined') reportUnreadableValue();
+    if (result.status !== 'found') return;
+    savedState = result.state;
+    store.setState(result.state, true);
+  }
+
+  async function writeState(state: State): Promise<void> {
+    if (!isHydrated) throw new Error(`Refusing to overwrite the unread value at ${key}`);
+    await writeValue(options, state);
+    savedState = state;
   }
 
   async function saveState(): Promise<void> {
+    // A failed read can be temporary, as on an iPhone that has not been unlocked since it started.
+    if (!isHydrated) await hydrateState().catch(reportUnreadableValue);
     const state = store.getState();
-    if (state === savedState) return;
-    try {
-      if (!isWritable) throw new Error(`Refusing to overwrite the unread value at ${key}`);
-      await writeValue(options, state);
-      savedState = state;
-    } catch (error) {
-      console.warn(`Could not save ${key}`, error);
+    if (state !== savedState) {
+      await writeState(state).catch((error) => console.warn(`Could not save ${key}`, error));
     }
-    if (isUserData) recordWriteResult(key, savedState === state);
+    if (isUserData) recordWriteResult(key, state === savedState);
   }
 
   async function deleteStoredState(): Promise<void> {
@@ -55,7 +63,7 @@ export function createPersistedStore<State extends object>(
   }
 
   // Operations on the key run in order, and a burst of changes collapses into one write.
-  let operationQueue = hydrateState();
+  let operationQueue = hydrateState().catch(reportUnreadableValue);
   function enqueueOperation(operation: () => Promise<void>): Promise<void> {
     operationQueue = operationQueue.then(operation);
     return operationQueue;
@@ -74,12 +82,12 @@ export function createPersistedStore<State extends object>(
   });
 }
 
-/** Resolves once every store has loaded. Await it before reading or changing one outside React. */
+/** Resolves once every imported store has loaded. Await it before using one outside React. */
 export async function waitForHydration(): Promise<void> {
   await Promise.all(pendingHydrations);
 }
 
-/** Resolves once every change is written. Also retries writes that failed. */
+/** Resolves once every change is written. Also retries reads and writes that failed. */
 export async function flushStores(): Promise<void> {
   await Promise.all(flushCallbacks.map((flush) => flush()));
 }

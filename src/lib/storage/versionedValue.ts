@@ -4,8 +4,6 @@ import * as v from 'valibot';
 /** Values under this prefix can be fetched again, so they are evicted when storage is full. */
 export const CACHE_KEY_PREFIX = 'tickpane.cache.';
 
-const QUARANTINE_KEY_PREFIX = 'tickpane.unreadable.';
-
 export interface ValueFormat<State> {
   readonly key: string;
   /** Stored beside the state. Raising it requires a migration from every released version. */
@@ -56,8 +54,9 @@ export async function removeValue(key: string): Promise<void> {
   await removeKeysWithPrefix(getQuarantinePrefix(key));
 }
 
+/** Starts with `key`, so that a quarantined cache value is evicted along with the other caches. */
 function getQuarantinePrefix(key: string): string {
-  return `${QUARANTINE_KEY_PREFIX}${key}@`;
+  return `${key}.unreadable@`;
 }
 
 async function removeKeysWithPrefix(prefix: string): Promise<void> {

@@ -7,9 +7,13 @@ import { useStorageStatusStore } from '@/stores/storageStatus';
 let keyCount = 0;
 let key;
 
-async function openCounterStore() {
+function createCounterStore() {
   const schema = v.object({ count: v.number() });
-  const store = createPersistedStore({ key, version: 1, schema, initialState: { count: 0 } });
+  return createPersistedStore({ key, version: 1, schema, initialState: { count: 0 } });
+}
+
+async function openCounterStore() {
+  const store = createCounterStore();
   await waitForHydration();
   return store;
 }
@@ -32,7 +36,16 @@ function simulateFullStorage(isFull) {
   });
 }
 
+function simulateReadFailure(isFailing) {
+  AsyncStorage.getItem.mockImplementation(async (storedKey) => {
+    if (isFailing) throw new Error('Failed to read storage file.');
+    const [[, value]] = await AsyncStorage.multiGet([storedKey]);
+    return value;
+  });
+}
+
 beforeEach(() => {
+  simulateReadFailure(false);
   key = `tickpane.counter${keyCount++}.state`;
   simulateFullStorage(() => false);
   useStorageStatusStore.setState(useStorageStatusStore.getInitialState());
@@ -62,11 +75,31 @@ describe.each([
   });
 });
 
-it('does not overwrite a value that could not be read', async () => {
-  await AsyncStorage.setItem(key, 'unread');
-  AsyncStorage.getItem.mockRejectedValueOnce(new Error('Row too big to fit into CursorWindow'));
-  await saveCount(await openCounterStore(), 1);
-  expect(await getStoredValues()).toEqual(['unread']);
+it('keeps the stored value when the store is changed before it has loaded', async () => {
+  await saveCount(await openCounterStore(), 3);
+  await saveCount(createCounterStore(), 1);
+  expect(await getStoredValues()).toEqual(['{"version":1,"state":{"count":3}}']);
+});
+
+describe('a value that could not be read', () => {
+  const storedValue = '{"version":1,"state":{"count":3}}';
+
+  beforeEach(async () => {
+    await AsyncStorage.setItem(key, storedValue);
+    simulateReadFailure(true);
+  });
+
+  it('is not overwritten', async () => {
+    await saveCount(await openCounterStore(), 1);
+    expect(await getStoredValues()).toEqual([storedValue]);
+  });
+
+  it('loads at the next flush once storage is readable', async () => {
+    const store = await openCounterStore();
+    simulateReadFailure(false);
+    await flushStores();
+    expect(store.getState()).toEqual({ count: 3 });
+  });
 });
 
 it('deletes quarantined copies when it is cleared', async () => {
@@ -81,6 +114,16 @@ describe('when storage is full', () => {
     simulateFullStorage(() => AsyncStorage.getItem('tickpane.cache.bars'));
     await saveCount(await openCounterStore(), 1);
     expect(await getStoredValues()).toEqual(['{"version":1,"state":{"count":1}}']);
+  });
+
+  it('evicts a quarantined cache value', async () => {
+    const userStore = await openCounterStore();
+    key = 'tickpane.cache.counter';
+    await AsyncStorage.setItem(key, 'corrupt');
+    await openCounterStore();
+    simulateFullStorage(() => true);
+    await saveCount(userStore, 1);
+    expect(await getStoredValues()).toEqual([]);
   });
 
   it('reports the unsaved key', async () => {
