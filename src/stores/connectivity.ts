@@ -20,7 +20,13 @@ export function useIsOffline(): boolean {
 }
 
 export function setIsServerFailing(isServerFailing: boolean): void {
-  // Called after every request, so subscribers are notified only of real changes.
+  // Called after every failed request, so subscribers are notified only of real changes.
   if (useConnectivityStore.getState().isServerFailing === isServerFailing) return;
   useConnectivityStore.setState({ isServerFailing });
+}
+
+/** A reply outranks NetInfo, whose last probe may have failed while the app was suspended. */
+export function recordServerReply(): void {
+  if (!selectIsOffline(useConnectivityStore.getState())) return;
+  useConnectivityStore.setState({ isNetworkDown: false, isServerFailing: false });
 }

@@ -2,7 +2,7 @@ import { create, type AxiosRequestConfig } from 'axios';
 import * as v from 'valibot';
 
 import { getServices } from '@/services/registry';
-import { setIsServerFailing } from '@/stores/connectivity';
+import { recordServerReply, setIsServerFailing } from '@/stores/connectivity';
 
 import { toApiError } from './errors';
 
@@ -20,7 +20,7 @@ export async function requestApi<Body>(
   try {
     const response = await httpClient.request({ ...config, baseURL: getServices().apiUrl });
     const body = v.parse(schema, response.data);
-    setIsServerFailing(false);
+    recordServerReply();
     return body;
   } catch (error) {
     const apiError = toApiError(error);

@@ -1,11 +1,11 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { MINUTE_MS } from '@tickpane/core';
-import { router } from 'expo-router';
 
+import { openPlans } from '../navigation';
 import { ApiError, hasStatus } from './errors';
 
 function openPlansIfForbidden(error: unknown): void {
-  if (hasStatus(error, 403)) router.navigate('/plans');
+  if (hasStatus(error, 403)) openPlans();
 }
 
 function shouldRetry(failureCount: number, error: unknown): boolean {

@@ -59,6 +59,12 @@ it.each([
   expect(isOffline()).toBe(true);
 });
 
+it('counts a reply as online although the last network probe failed', async () => {
+  useConnectivityStore.setState({ isNetworkDown: true });
+  await fetchQuotes(['AAPL']);
+  expect(isOffline()).toBe(false);
+});
+
 it('counts a slow server as offline until its reply arrives', async () => {
   const offlineStates = [];
   const unsubscribe = useConnectivityStore.subscribe(() => offlineStates.push(isOffline()));
