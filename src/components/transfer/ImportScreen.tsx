@@ -39,6 +39,8 @@ export function ImportScreen() {
         icon={FileUp}
         variant="tinted"
         size="large"
+        // A second call would be refused by the open picker, and would discard the first one's file.
+        isLoading={reading.isPending}
         onPress={() => reading.mutate(pickTextFile)}
       />
       {reading.error && (
