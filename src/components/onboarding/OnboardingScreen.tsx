@@ -1,11 +1,11 @@
 import Bell from 'lucide-react-native/icons/bell';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { StatusBar } from 'expo-status-bar';
 import { Image, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Path, Svg } from 'react-native-svg';
 
+import { LightStatusBar } from '@/components/shell/LightStatusBar';
 import { AppText, Button, Disclaimer, Row, RowGroup } from '@/components/ui';
 import { getText } from '@/i18n';
 import { requestNotificationPermission } from '@/lib/alerts/notificationPermission';
@@ -26,7 +26,7 @@ export function OnboardingScreen() {
   const insets = useSafeAreaInsets();
   return (
     <View style={tw('flex-1 bg-canvas')}>
-      <StatusBar style="light" />
+      <LightStatusBar />
       <View style={[tw('bg-header'), { height: insets.top }]} />
       <ScrollView
         bounces={false}

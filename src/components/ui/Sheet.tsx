@@ -1,20 +1,7 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import {
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { createContext, use, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getText } from '@/i18n';
@@ -23,10 +10,15 @@ import { useTheme } from '@/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
+import { SheetModal } from './SheetModal';
 
 const TITLE_BAR_HEIGHT = 64;
-const EDGE_PADDING = 16;
-const PAN_THRESHOLDS: [number, number] = [-6, 6];
+const MIN_BOTTOM_PADDING = 16;
+/** Used until the first layout. At zero, an auto-focused field would be scrolled out of position. */
+const ESTIMATED_CONTENT_HEIGHT = 160;
+
+/** Sheets are drawn above the navigator, so each hides while another screen covers its own. */
+export const ScreenFocusContext = createContext(true);
 
 interface SheetProps extends PropsWithChildren {
   readonly title: string;
@@ -39,7 +31,7 @@ interface SheetProps extends PropsWithChildren {
   readonly hasUnsavedChanges?: boolean;
 }
 
-/** Opens when it mounts and closes when it unmounts. Unmount it before navigating away. */
+/** Opens when it mounts and closes when it unmounts. */
 export function Sheet({
   title,
   onClose,
@@ -50,8 +42,9 @@ export function Sheet({
 }: SheetProps) {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
-  const modalRef = useRef<BottomSheetModal>(null);
+  const isScreenFocused = use(ScreenFocusContext);
   const [headerHeight, setHeaderHeight] = useState(TITLE_BAR_HEIGHT);
+  const [contentHeight, setContentHeight] = useState(ESTIMATED_CONTENT_HEIGHT);
   const [footerHeight, setFooterHeight] = useState(0);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
@@ -60,50 +53,30 @@ export function Sheet({
     else onClose();
   }
 
-  function handleDismiss(): void {
-    // Also fires after unmounting, when `onClose` could close a sheet that replaced this one.
-    if (modalRef.current) onClose();
-  }
-
-  useEffect(() => modalRef.current?.present(), []);
-  useAndroidBackButton(requestClose);
-
+  if (!isScreenFocused) return null;
+  // The pinned parts must not overlap the scroll view, which scrolls a focused field to its edge.
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      onDismiss={handleDismiss}
-      stackBehavior="push"
-      topInset={insets.top + EDGE_PADDING}
-      enablePanDownToClose={!hasUnsavedChanges}
-      // Without these, the sheet's pan gesture takes horizontal drags from a slider on Android.
-      activeOffsetY={PAN_THRESHOLDS}
-      failOffsetX={PAN_THRESHOLDS}
-      // Over-drag adds hidden padding, into which a focus change can scroll the pinned parts.
-      enableOverDrag={false}
-      overDragResistanceFactor={0}
-      keyboardBlurBehavior="restore"
-      backdropComponent={hasUnsavedChanges ? StaticBackdrop : DismissingBackdrop}
-      backgroundComponent={SheetBackground}
-      handleComponent={null}
-      // The default exposes the whole sheet as one element and hides its controls from VoiceOver.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
+    <SheetModal
+      height={headerHeight + contentHeight + footerHeight}
+      isDismissible={!hasUnsavedChanges}
+      onDismiss={onClose}
+      onBackPress={requestClose}
     >
-      <View role="dialog" aria-modal aria-label={title} style={tw('flex-1')}>
-        <View
-          onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
-          style={tw('absolute inset-x-0 top-0 z-10 rounded-t-3xl bg-surface')}
-        >
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={requestClose}
+        style={tw('flex-1')}
+      >
+        <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
           <TitleBar title={title} onClose={requestClose} />
           {header}
         </View>
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
-            style={[
-              tw('gap-4 px-4'),
-              { paddingTop: headerHeight, paddingBottom: footerHeight + 4 },
-            ]}
+            onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+            style={tw('gap-4 px-4 pb-1')}
           >
             {children}
           </View>
@@ -111,8 +84,8 @@ export function Sheet({
         <View
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           style={[
-            tw('absolute inset-x-0 bottom-0 gap-2 bg-surface px-4', footer ? 'pt-3' : null),
-            { paddingBottom: Math.max(insets.bottom, EDGE_PADDING) },
+            tw('gap-2 px-4', footer ? 'pt-3' : null),
+            { paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) },
           ]}
         >
           {isConfirmingDiscard ? (
@@ -122,20 +95,8 @@ export function Sheet({
           )}
         </View>
       </View>
-    </BottomSheetModal>
+    </SheetModal>
   );
-}
-
-function useAndroidBackButton(onPress: () => void): void {
-  const handlePress = useEffectEvent(onPress);
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handlePress();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
 }
 
 function TitleBar({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>) {
@@ -180,28 +141,5 @@ function DiscardPrompt({ onKeep, onDiscard }: DiscardPromptProps) {
         />
       </View>
     </>
-  );
-}
-
-function SheetBackground({ style }: BottomSheetBackgroundProps) {
-  const { tw } = useTheme();
-  return <View style={[style, tw('rounded-t-3xl bg-surface')]} />;
-}
-
-const BACKDROP_PROPS = { appearsOnIndex: 0, disappearsOnIndex: -1, opacity: 0.55 };
-
-function DismissingBackdrop(props: BottomSheetBackdropProps) {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      {...BACKDROP_PROPS}
-      accessibilityLabel={getText('sheet.dismiss')}
-    />
-  );
-}
-
-function StaticBackdrop(props: BottomSheetBackdropProps) {
-  return (
-    <BottomSheetBackdrop {...props} {...BACKDROP_PROPS} pressBehavior="none" accessible={false} />
   );
 }

@@ -7,12 +7,15 @@ import { FONT_FAMILIES, MAX_FONT_SCALE, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useTypedText } from './useTypedText';
 
 // BottomSheetTextInput lifts the sheet above the keyboard, but throws on blur in a browser.
 const SheetTextInput = Platform.OS === 'web' ? TextInput : BottomSheetTextInput;
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   readonly label: string;
+  readonly value: string;
+  readonly onChangeText: (text: string) => void;
   /** Keeps `label` for screen readers only. */
   readonly isLabelHidden?: boolean;
   readonly icon?: LucideIcon;
@@ -24,6 +27,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
 
 export function TextField({
   label,
+  value,
+  onChangeText,
   isLabelHidden = false,
   icon,
   suffix,
@@ -33,9 +38,15 @@ export function TextField({
 }: TextFieldProps) {
   const { tw, colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const [text, recordEdit] = useTypedText(value);
   const isInSheet = useBottomSheetInternal(true) !== null;
   const Input = isInSheet ? SheetTextInput : TextInput;
   const note = error ?? hint;
+
+  function handleChangeText(typedText: string): void {
+    recordEdit(typedText);
+    onChangeText(typedText);
+  }
 
   return (
     <View style={tw('gap-1.5')}>
@@ -50,6 +61,8 @@ export function TextField({
         {icon && <Icon icon={icon} size={18} color="secondary" />}
         <Input
           aria-label={label}
+          value={text}
+          onChangeText={handleChangeText}
           placeholderTextColor={colors.secondary}
           cursorColor={colors.accent}
           keyboardAppearance={scheme}
@@ -74,7 +87,11 @@ export function TextField({
         {suffix ? <AppText color="secondary">{suffix}</AppText> : null}
       </View>
       {note ? (
-        <AppText variant="small" color={error ? 'danger' : 'secondary'} aria-live="polite">
+        <AppText
+          variant="small"
+          color={error ? 'danger' : 'secondary'}
+          accessibilityLiveRegion="polite"
+        >
           {note}
         </AppText>
       ) : null}

@@ -1,5 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
+import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
@@ -7,6 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AlertsButton } from '@/components/alerts/AlertsButton';
+import { LightStatusBar } from '@/components/shell/LightStatusBar';
 import { AppText, Icon, Touchable } from '@/components/ui';
 import { getText } from '@/i18n';
 import { showListLimitToast } from '@/lib/watchlistActions';
@@ -19,7 +19,6 @@ import { WatchlistPickerSheet } from './WatchlistPickerSheet';
 export function WatchlistHeader({ listName }: { readonly listName: string | undefined }) {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const [openSheet, setOpenSheet] = useState<'picker' | 'create' | null>(null);
   const title = listName ?? getText('tabs.watchlists');
 
@@ -31,7 +30,7 @@ export function WatchlistHeader({ listName }: { readonly listName: string | unde
 
   return (
     <View style={[tw('gap-3 rounded-b-3xl bg-header px-4 pb-4'), { paddingTop: insets.top + 12 }]}>
-      {isFocused && <StatusBar style="light" />}
+      <LightStatusBar />
       <View style={tw('flex-row items-center justify-between gap-3')}>
         <Touchable
           label={`${title}, ${getText('watchlists.choose')}`}

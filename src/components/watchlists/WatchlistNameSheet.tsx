@@ -39,7 +39,7 @@ export function WatchlistNameSheet({
       <TextField
         label={getText('watchlists.name')}
         placeholder={getText('watchlists.namePlaceholder')}
-        defaultValue={initialName}
+        value={name}
         onChangeText={setName}
         onSubmitEditing={submitName}
         maxLength={MAX_WATCHLIST_NAME_LENGTH}

@@ -84,7 +84,7 @@ export function WidgetsScreen() {
         </Card>
       </Section>
 
-      {isFocused && target && (
+      {target && (
         <SetupEditor
           // A link can replace the target while the sheet is open.
           key={JSON.stringify(target)}
@@ -93,7 +93,7 @@ export function WidgetsScreen() {
           onClose={closeEditor}
         />
       )}
-      {isFocused && setupToPlace && (
+      {setupToPlace && (
         <Sheet
           title={getText('widgets.pin')}
           onClose={() => setSetupToPlace(null)}

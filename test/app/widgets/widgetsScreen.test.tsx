@@ -131,6 +131,11 @@ describe("a placed widget's sheet outside the router", () => {
     expect(getWidgetSetups()).toMatchObject([{ opacity: 35 }]);
   });
 
+  it("sets the native slider's spoken label", async () => {
+    renderSheet(attachWidget(7, 'digest'));
+    expect(await screen.findByLabelText('Background opacity')).toHaveProp('accessibilityLabel');
+  });
+
   it('drops a source that the new type cannot use', async () => {
     renderSheet({ ...attachWidget(7, 'singleStock'), sourceRef: 'AAPL' });
 

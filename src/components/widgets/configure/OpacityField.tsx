@@ -35,7 +35,8 @@ export function OpacityField({ value, onChange }: OpacityFieldProps) {
     >
       <View style={tw('flex-row items-center gap-3')}>
         <Slider
-          aria-label={label}
+          // Slider passes its props to a native view, which does not read `aria-label`.
+          accessibilityLabel={label}
           aria-valuenow={value}
           maximumValue={MAX_OPACITY}
           step={WIDGET_OPACITY_STEP}
@@ -54,7 +55,12 @@ export function OpacityField({ value, onChange }: OpacityFieldProps) {
             isDisabled={value === 0}
             onPress={() => onChange(value - WIDGET_OPACITY_STEP)}
           />
-          <AppText weight="bold" isNumeric aria-live="polite" className="min-w-11 text-center">
+          <AppText
+            weight="bold"
+            isNumeric
+            accessibilityLiveRegion="polite"
+            className="min-w-11 text-center"
+          >
             {value}%
           </AppText>
           <IconButton
