@@ -1,5 +1,11 @@
 import { create } from 'axios';
 
+/** The reply to `GET /clock`. */
+export interface ClockState {
+  readonly now: string;
+  readonly isFrozen: boolean;
+}
+
 interface DevStackUrls {
   readonly apiUrl: string;
   readonly controlUrl: string;

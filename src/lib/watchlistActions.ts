@@ -3,7 +3,7 @@ import { TIER_RULES, type Watchlist, type WatchlistItem } from '@tickpane/core';
 import { getText } from '@/i18n';
 import { getServices } from '@/services/registry';
 import { getTier } from '@/stores/session';
-import { showToast } from '@/stores/toast';
+import { showToast, showUndoToast } from '@/stores/toast';
 import {
   addSymbols,
   createWatchlist,
@@ -64,12 +64,4 @@ export async function shareWatchlist(watchlist: Watchlist): Promise<void> {
 function showLimitToast(message: string): void {
   const plansAction = { label: getText('common.seePlans'), onPress: openPlans };
   showToast({ kind: 'warning', message, action: getTier() === 'free' ? plansAction : undefined });
-}
-
-function showUndoToast(message: string, onUndo: () => void): void {
-  showToast({
-    kind: 'success',
-    message,
-    action: { label: getText('common.undo'), onPress: onUndo },
-  });
 }

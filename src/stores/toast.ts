@@ -1,6 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
+import { getText } from '@/i18n';
 import { playHaptic } from '@/lib/haptics';
 
 export interface Toast {
@@ -16,6 +17,14 @@ export function showToast(toast: Toast): void {
   playHaptic(toast.kind);
   AccessibilityInfo.announceForAccessibility(toast.message);
   useToastStore.setState({ toast });
+}
+
+export function showUndoToast(message: string, onUndo: () => void): void {
+  showToast({
+    kind: 'success',
+    message,
+    action: { label: getText('common.undo'), onPress: onUndo },
+  });
 }
 
 export function dismissToast(): void {

@@ -18,7 +18,6 @@ export interface Theme {
 const SHADOW_UTILITIES = {
   'depth-card': { boxShadow: '0 1px 2px rgba(0, 0, 0, 0.04)' },
   'depth-button': { boxShadow: '0 2px 4px rgba(0, 0, 0, 0.06)' },
-  'depth-raised': { boxShadow: '0 4px 12px rgba(0, 0, 0, 0.08)' },
   'depth-floating': { boxShadow: '0 8px 20px rgba(0, 0, 0, 0.12)' },
 };
 

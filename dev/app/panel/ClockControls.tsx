@@ -5,7 +5,7 @@ import { refreshAll } from '@/lib/refresh/refreshAll';
 import { getTimeContext, useTimeContext } from '@/stores/currentTime';
 import { useQuotesStore } from '@/stores/quotes';
 
-import { controlClient } from '../control';
+import { controlClient, type ClockState } from '../control';
 import { runAction, useControlValue } from './controlRequests';
 import styles from './panel.module.css';
 
@@ -14,11 +14,6 @@ const CLOCK_STEPS = [
   { label: '+4 h', durationMs: 4 * HOUR_MS },
   { label: '+1 day', durationMs: DAY_MS },
 ];
-
-interface ClockState {
-  readonly now: string;
-  readonly isFrozen: boolean;
-}
 
 export function ClockControls() {
   const { now, getUtcOffsetMinutes } = useTimeContext();

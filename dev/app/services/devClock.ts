@@ -1,14 +1,9 @@
 import type { Services } from '@/services/registry';
 import { updateCurrentTime } from '@/stores/currentTime';
 
-import { controlClient } from '../control';
+import { controlClient, type ClockState } from '../control';
 
 const POLL_INTERVAL_MS = 1_000;
-
-interface ClockState {
-  readonly now: string;
-  readonly isFrozen: boolean;
-}
 
 /** Follows the dev server's clock, so that the app and the server agree while it is frozen. */
 export function createDevClock(): Services['clock'] {

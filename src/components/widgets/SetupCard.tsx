@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { AppText, Button, Card, IconButton, IconDisc } from '@/components/ui';
 import type { WidgetPreviewData } from '@/hooks/useWidgetPreviewData';
 import { getText } from '@/i18n';
-import { showToast } from '@/stores/toast';
+import { showUndoToast } from '@/stores/toast';
 import { deleteWidgetSetup, restoreWidgetSetups } from '@/stores/widgetSetups';
 import { useTheme } from '@/theme';
 
@@ -33,11 +33,7 @@ export function SetupCard({ setup, data, onEdit, onPlace }: SetupCardProps) {
 
   function deleteWithUndo(): void {
     deleteWidgetSetup(setup.id);
-    showToast({
-      kind: 'success',
-      message: getText('widgets.deleted', { name }),
-      action: { label: getText('common.undo'), onPress: () => restoreWidgetSetups([setup]) },
-    });
+    showUndoToast(getText('widgets.deleted', { name }), () => restoreWidgetSetups([setup]));
   }
 
   return (
