@@ -53,6 +53,12 @@ test.each([
   );
 });
 
+test('Market News labels its time as that of the latest story', () => {
+  const marketNews = [{ ...SAMPLE_DATA.marketNews[0], publishedAt: '2027-01-06T09:40:00Z' }];
+
+  expect(buildTexts('marketNews', { data: { marketNews } })).toContain('latest story 4:40 AM');
+});
+
 describe('Digest', () => {
   test('opens the latest digest when none is cached', () => {
     expect(buildTree('digest', { data: { marketDigest: null } }).link).toBe('/digest/latest');

@@ -18,6 +18,8 @@ export interface LayoutContext {
 export interface AsOf {
   readonly instant: Instant;
   readonly isDelayed?: boolean;
+  /** Replaces `As of`. */
+  readonly prefix?: string;
 }
 
 /** What a widget type lays out. The frame adds the padding, header and as-of time. */

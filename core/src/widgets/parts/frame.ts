@@ -17,6 +17,7 @@ import type { StackNode, TextNode, WidgetColor, WidgetNode } from '../tree';
 const HEADER_HEIGHTS: Record<WidgetSize, number> = { small: 21, medium: 22, large: 26 };
 const TITLE_SIZES: Record<WidgetSize, number> = { small: 13.5, medium: 14, large: 16 };
 const FOOTER_HEIGHT = 15;
+const AS_OF_PREFIX = 'As of';
 const AS_OF_SIZE = 10;
 const MIN_SUBTITLE_WIDTH = 64;
 const HEADER_GAP = 6;
@@ -54,23 +55,27 @@ export function describeContent(
   { title, summary, asOf }: Pick<WidgetContent, 'title' | 'summary' | 'asOf'>,
   time: TimeContext,
 ): string {
-  const asOfText = asOf && `As of ${formatTimestamp(asOf.instant, time)}`;
+  const asOfText = asOf && describeAsOf(asOf, time);
   const sentences = [title, ...summary, asOfText, asOf?.isDelayed ? 'Delayed' : undefined];
   return sentences.flatMap((sentence) => sentence?.replace(/\.$/, '') || []).join('. ');
 }
 
-/** Drops the words "as of" before it shrinks. */
+/** Drops the prefix before it shrinks. */
 export function createAsOfText(
   { style, time }: Pick<LayoutContext, 'style' | 'time'>,
-  asOf: AsOf,
+  { instant, isDelayed, prefix = AS_OF_PREFIX }: AsOf,
   maxWidth: number,
   color: WidgetColor = 'muted',
 ): TextNode {
-  const text = formatTimestamp(asOf.instant, time) + (asOf.isDelayed ? ' · delayed' : '');
+  const text = formatTimestamp(instant, time) + (isDelayed ? ' · delayed' : '');
   const options = { role: 'caption', size: AS_OF_SIZE, color } as const;
-  const fullText = createText(style, `as of ${text}`, options);
+  const fullText = createText(style, `${prefix.toLowerCase()} ${text}`, options);
   if (measureWidth(fullText) <= maxWidth) return fullText;
   return createWholeText(style, text, { ...options, maxWidth });
+}
+
+function describeAsOf({ instant, prefix = AS_OF_PREFIX }: AsOf, time: TimeContext): string {
+  return `${prefix} ${formatTimestamp(instant, time)}`;
 }
 
 function createAsOfButton(
@@ -79,7 +84,7 @@ function createAsOfButton(
   maxWidth: number,
   color: WidgetColor,
 ): StackNode {
-  const label = `As of ${formatTimestamp(asOf.instant, context.time)}`;
+  const label = describeAsOf(asOf, context.time);
   return createRow([createAsOfText(context, asOf, maxWidth, color)], { action: 'refresh', label });
 }
 

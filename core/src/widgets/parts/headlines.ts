@@ -41,7 +41,8 @@ export function createNewsContent(
     summary: items
       .slice(0, headlines?.length ?? 1)
       .map(({ symbol, title, source }) => [symbol, title, source].filter(Boolean).join(', ')),
-    asOf: { instant: newest.publishedAt },
+    // "As of" would make a quiet news day look like a failed refresh.
+    asOf: { instant: newest.publishedAt, prefix: 'Latest story' },
     body: headlines ? [spreadHeadlines(context, headlines)] : createLeadStory(context, firstItem),
   };
 }
