@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { DecimalSchema } from '../decimal';
-import { InstantSchema } from '../time';
+import { InstantSchema, IsoDateSchema } from '../time';
 
 /** In `GET /digests/{id}` and `digest/{id}` links, the newest Market Digest. */
 export const LATEST_DIGEST_ID = 'latest';
@@ -33,6 +33,8 @@ export const DigestSchema = v.object({
   kind: v.picklist(['market', 'portfolio']),
   userId: v.nullable(v.string()),
   generatedAt: InstantSchema,
+  /** The trading day that the digest describes. */
+  sessionDate: IsoDateSchema,
   title: v.string(),
   /** Plain text. Paragraphs are separated by a blank line and citations are written `[n]`. */
   body: v.string(),

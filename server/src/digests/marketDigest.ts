@@ -38,6 +38,7 @@ export async function writeMarketDigest(context: ServerContext): Promise<void> {
     kind: 'market',
     userId: null,
     generatedAt: toInstant(moment.now),
+    sessionDate: moment.session.date,
     ...renderDraft(await rewordDraft(context, composeMarketDraft(facts, moment))),
     indexMoves: [facts.benchmark, ...facts.otherIndexes].map(toIndexMove),
   };

@@ -71,6 +71,7 @@ async function writePortfolioDigest(
     kind: 'portfolio',
     userId,
     generatedAt: toInstant(moment.now),
+    sessionDate: moment.session.date,
     ...renderDraft(await rewordDraft(context, draft)),
     indexMoves: [toIndexMove(benchmark)],
     currency: portfolio.currency,

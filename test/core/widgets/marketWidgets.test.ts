@@ -76,6 +76,12 @@ describe('Digest', () => {
       expect(listLinks(tree)).toEqual(['/digest/portfolio']);
   });
 
+  test.each(WIDGET_SIZES)('names the day of a %s AI section from an earlier session', (size) => {
+    const portfolioDigest = { ...SAMPLE_DATA.portfolioDigest, sessionDate: '2027-01-05' };
+
+    expect(buildTexts('digest', { size, data: { portfolioDigest } })).toContain('Tue portfolio');
+  });
+
   test.each(WIDGET_SIZES)('locks the %s AI section after a downgrade', (size) => {
     const tree = buildTree('digest', {
       size,

@@ -1,4 +1,10 @@
-import { getLeadSentence, PORTFOLIO_DIGEST_ID, type PortfolioDigest } from '../../digests';
+import {
+  getLeadSentence,
+  PORTFOLIO_DIGEST_ID,
+  type Digest,
+  type PortfolioDigest,
+} from '../../digests';
+import { formatWeekday } from '../../format/dates';
 import { getEffectiveTier, hasFeature } from '../../tiers';
 import type { LayoutContext } from '../layout/context';
 import { createColumn, createRow, measureWidth, SPACER, type Child } from '../layout/nodes';
@@ -9,24 +15,36 @@ import type { StackNode, TextNode } from '../tree';
 import { createChangeText } from './change';
 import { LOCKED_MESSAGE } from './notice';
 
-export const SECTION_TITLE = 'Portfolio';
+const SECTION_TITLE = 'Portfolio';
 
 /** The Digest widget's AI section. It shows as locked while a digest outlives its plan. */
 export interface PortfolioSection {
   /** Null while locked. */
   readonly digest: PortfolioDigest | null;
+  /** Names the digest's day when that is not the Market Digest's. */
+  readonly title: string;
   readonly link: string;
   readonly label: string;
 }
 
-export function getPortfolioSection({ data, time }: LayoutContext): PortfolioSection | null {
+export function getPortfolioSection(
+  { data, time }: LayoutContext,
+  marketDigest: Digest,
+): PortfolioSection | null {
   const digest = data.portfolioDigest;
   if (!digest) return null;
   if (!hasFeature(getEffectiveTier(data.entitlement, time.now), 'portfolioDigest')) {
-    return { digest: null, link: LINKS.plans, label: `Portfolio Digest, ${LOCKED_MESSAGE}` };
+    return {
+      digest: null,
+      title: SECTION_TITLE,
+      link: LINKS.plans,
+      label: `Portfolio Digest, ${LOCKED_MESSAGE}`,
+    };
   }
+  const isSameDay = digest.sessionDate === marketDigest.sessionDate;
   return {
     digest,
+    title: isSameDay ? SECTION_TITLE : `${formatWeekday(digest.sessionDate)} portfolio`,
     link: buildLink('digest', PORTFOLIO_DIGEST_ID),
     label: getLeadSentence(digest.body),
   };
@@ -39,7 +57,7 @@ export function createSectionBlock(
 ): StackNode {
   const figure = createSectionFigure(style, section, { size: 12, maxWidth: area.width * 0.6 });
   const maxWidth = area.width - measureWidth(figure) - 4;
-  const title = createText(style, SECTION_TITLE, {
+  const title = createText(style, section.title, {
     role: 'symbol',
     size: 12,
     color: 'accent',

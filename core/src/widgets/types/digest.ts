@@ -16,7 +16,6 @@ import {
   createSectionBlock,
   createSectionFigure,
   getPortfolioSection,
-  SECTION_TITLE,
   type PortfolioSection,
 } from '../parts/portfolioSection';
 import { createDivider } from '../parts/rules';
@@ -34,7 +33,7 @@ export function layOutDigest(context: LayoutContext): WidgetContent {
     return { title, link: buildLink('digest', LATEST_DIGEST_ID), ...createNoDataNotice(context) };
   }
 
-  const section = getPortfolioSection(context);
+  const section = getPortfolioSection(context, digest);
   return {
     title,
     link: buildLink('digest', digest.id),
@@ -159,7 +158,7 @@ function createMoves(
     );
   const sectionColumn =
     section &&
-    createColumn([createName(SECTION_TITLE), createSectionFigure(style, section, figureOptions)], {
+    createColumn([createName(section.title), createSectionFigure(style, section, figureOptions)], {
       link: section.link,
       label: section.label,
     });
