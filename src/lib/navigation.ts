@@ -13,3 +13,8 @@ export function openStock(symbol: string): void {
 export function openPlans(): void {
   router.navigate('/plans');
 }
+
+/** Opens Plans with the AI plan listed first. */
+export function openAiPlan(): void {
+  router.navigate('/plans?tier=ai');
+}
