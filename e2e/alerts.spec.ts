@@ -58,7 +58,7 @@ test('a natural-language alert is locked for a free user and leads to Plans', as
   await expect(page.getByRole('dialog').getByRole('textbox')).toHaveCount(0);
 
   await lockedField.click();
-  await expect(page).toHaveURL(/\/plans$/);
+  await expect(page).toHaveURL(/\/plans\?tier=ai$/);
 });
 
 test('an AI subscriber types a sentence, confirms its rule and gets the alert', async ({
@@ -76,7 +76,7 @@ test('an AI subscriber types a sentence, confirms its rule and gets the alert', 
 
   await sentenceField.fill('tell me when apple falls to 90');
   await getButton(page, 'Continue').click();
-  await expect(page.getByText('AAPL falls to 90.00 or lower')).toBeVisible();
+  await expect(page.getByText('Apple Inc. (AAPL) falls to 90.00 or lower')).toBeVisible();
   await saveAndWaitForSync(page, 'Confirm alert');
 
   await checkPrice(app, '89');

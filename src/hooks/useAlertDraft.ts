@@ -3,6 +3,8 @@ import {
   AlertRuleSchema,
   buildAlertDefinition,
   getAlertRule,
+  isRuleReachable,
+  isSameRule,
   parseThreshold,
   type AlertDefinition,
   type AlertRule,
@@ -14,13 +16,14 @@ import { useState } from 'react';
 import { requestWithSession } from '@/lib/account/requestWithSession';
 import { hasStatus } from '@/lib/api/errors';
 
+import { useAlerts } from './useAlerts';
 import { useQuotePolling } from './useMarketData';
 
 export interface AlertFields {
   readonly type: AlertType;
   readonly symbol: string | null;
   readonly comparator: AlertRule['comparator'];
-  readonly thresholdText: string;
+  readonly thresholdTexts: Readonly<Record<AlertRule['type'], string>>;
   readonly sentence: string;
 }
 
@@ -28,6 +31,8 @@ export interface AlertDraft {
   readonly fields: AlertFields;
   /** Null until the fields make a valid rule, or the server has read the current sentence. */
   readonly definition: AlertDefinition | null;
+  /** Another unlocked alert has the same rule. */
+  readonly isDuplicate: boolean;
   readonly hasTypedChanges: boolean;
   readonly isParsing: boolean;
   readonly parseError: unknown;
@@ -45,11 +50,16 @@ interface AlertDraftOptions {
 
 export function useAlertDraft({ alert, symbol, onForbidden }: AlertDraftOptions): AlertDraft {
   const [id] = useState(() => alert?.id ?? randomUUID());
+  const otherAlerts = useAlerts().filter((other) => other.id !== id && other.state !== 'locked');
   const initialFields: AlertFields = {
     type: alert?.type ?? 'price',
     symbol: alert?.symbol ?? symbol ?? null,
     comparator: alert?.comparator ?? 'above',
-    thresholdText: alert?.threshold ?? '',
+    thresholdTexts: {
+      price: '',
+      percent: '',
+      ...(alert && { [getAlertRule(alert).type]: alert.threshold }),
+    },
     sentence: alert?.text ?? '',
   };
   const [fields, setFields] = useState(initialFields);
@@ -64,8 +74,9 @@ export function useAlertDraft({ alert, symbol, onForbidden }: AlertDraftOptions)
   function getRule(): AlertRule | null {
     const { type, symbol, comparator } = fields;
     if (type !== 'nl') {
-      const threshold = parseThreshold(fields.thresholdText);
-      return symbol && threshold ? { type, symbol, comparator, threshold } : null;
+      const threshold = parseThreshold(fields.thresholdTexts[type]);
+      const typedRule = symbol && threshold ? { type, symbol, comparator, threshold } : null;
+      return typedRule && isRuleReachable(typedRule) ? typedRule : null;
     }
     if (isParseCurrent && parsing.data) return parsing.data;
     return alert?.text === sentence ? getAlertRule(alert) : null;
@@ -77,8 +88,11 @@ export function useAlertDraft({ alert, symbol, onForbidden }: AlertDraftOptions)
   return {
     fields,
     definition: rule && buildAlertDefinition(id, rule, fields.type === 'nl' ? sentence : null),
+    isDuplicate: otherAlerts.some((other) => rule && isSameRule(rule, getAlertRule(other))),
     hasTypedChanges:
-      fields.thresholdText !== initialFields.thresholdText || sentence !== initialFields.sentence,
+      fields.thresholdTexts.price !== initialFields.thresholdTexts.price ||
+      fields.thresholdTexts.percent !== initialFields.thresholdTexts.percent ||
+      sentence !== initialFields.sentence,
     isParsing: parsing.isPending,
     parseError: isParseCurrent ? parsing.error : null,
     updateFields: (changes) => setFields((current) => ({ ...current, ...changes })),

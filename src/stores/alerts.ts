@@ -1,8 +1,12 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { AlertSchema, type Alert, type AlertDefinition } from '@tickpane/core';
+import { AlertSchema, TIER_RULES, type Alert, type AlertDefinition } from '@tickpane/core';
 import * as v from 'valibot';
 
 import { createPersistedStore } from '@/lib/storage/persistedStore';
+
+import { isSignedIn } from './session';
+
+const MAX_GUEST_DELETION_COUNT = TIER_RULES.ai.maxAlerts;
 
 const StoredAlertSchema = v.intersect([
   AlertSchema,
@@ -24,24 +28,32 @@ export const useAlertsStore = createPersistedStore({
     alerts: v.array(StoredAlertSchema),
     /** Deletions that the server has yet to confirm. */
     deletedIds: v.array(v.string()),
+    /** Deletions confirmed only for a guest. The account that signed out may still have these. */
+    guestDeletedIds: v.optional(v.array(v.string()), []),
     /** The user under whom `alerts` were last synced. */
     ownerId: v.nullable(v.string()),
   }),
-  initialState: { alerts: [], deletedIds: [], ownerId: null },
+  initialState: { alerts: [], deletedIds: [], guestDeletedIds: [], ownerId: null },
 });
 
 export function getAlerts(): StoredAlert[] {
   return useAlertsStore.getState().alerts;
 }
 
-/** Adds an alert, or edits and resumes the one with the same id. */
+/** An edit keeps the user's own pause, but ends one that a stock split caused. */
+export function isPausedByUser(alert: StoredAlert | undefined): boolean {
+  return alert !== undefined && alert.isPaused && alert.splitRatio === null;
+}
+
+/** Adds an alert, or edits the one with the same id. */
 export function saveAlertDefinition(definition: AlertDefinition): void {
   const existing = getAlerts().find(({ id }) => id === definition.id);
+  const isPaused = isPausedByUser(existing);
   putAlert({
     ...definition,
     serverId: existing?.serverId ?? null,
-    state: 'active',
-    isPaused: false,
+    state: existing && isPaused ? existing.state : 'active',
+    isPaused,
     splitRatio: null,
     lastCheckedAt: null,
     lastTriggeredAt: existing?.lastTriggeredAt ?? null,
@@ -68,8 +80,11 @@ export function restoreAlert(alert: StoredAlert): void {
 }
 
 export function confirmDeletion(alertId: string): void {
-  useAlertsStore.setState(({ deletedIds }) => ({
+  useAlertsStore.setState(({ deletedIds, guestDeletedIds }) => ({
     deletedIds: deletedIds.filter((id) => id !== alertId),
+    guestDeletedIds: isSignedIn()
+      ? guestDeletedIds
+      : [...guestDeletedIds, alertId].slice(-MAX_GUEST_DELETION_COUNT),
   }));
 }
 
@@ -95,13 +110,24 @@ export function mergeServerAlerts(serverAlerts: readonly Alert[]): void {
 }
 
 /**
- * Queues the device's alerts for upload under a new user; creation is idempotent, so this is safe
- * when the server already moved them. Natural-language alerts stay with the account that has them.
+ * Queues the device's alerts and deletions for a new user. Both are idempotent, so this is safe when
+ * the server already moved the alerts. Natural-language alerts stay with the account that has them.
  */
 export function setAlertsOwner(ownerId: string | null): void {
-  if (ownerId === useAlertsStore.getState().ownerId) return;
-  const keptAlerts = getAlerts().filter(({ type, serverId }) => type !== 'nl' || !serverId);
-  useAlertsStore.setState({ ownerId, alerts: keptAlerts.map(markForUpload) });
+  const {
+    alerts,
+    deletedIds,
+    guestDeletedIds,
+    ownerId: previousOwnerId,
+  } = useAlertsStore.getState();
+  if (ownerId === previousOwnerId) return;
+  const keptAlerts = alerts.filter(({ type, serverId }) => type !== 'nl' || !serverId);
+  useAlertsStore.setState({
+    ownerId,
+    alerts: keptAlerts.map(markForUpload),
+    deletedIds: [...deletedIds, ...guestDeletedIds],
+    guestDeletedIds: [],
+  });
 }
 
 function markForUpload(alert: StoredAlert): StoredAlert {
@@ -110,8 +136,9 @@ function markForUpload(alert: StoredAlert): StoredAlert {
 
 function putAlert(alert: StoredAlert): void {
   const alertsById = new Map(getAlerts().map((stored) => [stored.id, stored]));
-  useAlertsStore.setState(({ deletedIds }) => ({
+  useAlertsStore.setState(({ deletedIds, guestDeletedIds }) => ({
     alerts: [...alertsById.set(alert.id, alert).values()],
     deletedIds: deletedIds.filter((id) => id !== alert.id),
+    guestDeletedIds: guestDeletedIds.filter((id) => id !== alert.id),
   }));
 }

@@ -18,6 +18,16 @@ export function buildAlertDefinition(
   return { id, ...rule, type: 'nl', ruleType: rule.type, text };
 }
 
+export function isSameRule(a: AlertRule, b: AlertRule): boolean {
+  const fields = ['type', 'symbol', 'comparator', 'threshold'] as const;
+  return fields.every((field) => a[field] === b[field]);
+}
+
+/** False for a fall of 100% or more, which no positive price can make. */
+export function isRuleReachable({ type, comparator, threshold }: AlertRule): boolean {
+  return type === 'price' || comparator === 'above' || new Big(threshold).lt(100);
+}
+
 /** Whether `quote` is at or past the rule's threshold. */
 export function isRuleMet(rule: AlertRule, quote: Pick<Quote, 'last' | 'changePct'>): boolean {
   const threshold = new Big(rule.threshold);

@@ -11,7 +11,11 @@ import type { AlertNotification } from './notifications';
 import type { AlertEvent, AlertRule } from './schemas';
 
 /** `AAPL rises to 100.00 or higher`, `AAPL is down 5% or more in a day`. */
-export function describeAlertRule(rule: AlertRule, currency: string | null): string {
+export function describeAlertRule(
+  rule: AlertRule,
+  currency: string | null,
+  subject: string = rule.symbol,
+): string {
   const amount = formatThreshold(rule, currency);
   const conditions = {
     price: { above: `rises to ${amount} or higher`, below: `falls to ${amount} or lower` },
@@ -20,7 +24,7 @@ export function describeAlertRule(rule: AlertRule, currency: string | null): str
       below: `is down ${amount} or more in a day`,
     },
   };
-  return `${rule.symbol} ${conditions[rule.type][rule.comparator]}`;
+  return `${subject} ${conditions[rule.type][rule.comparator]}`;
 }
 
 /** The figure of `quote` that the rule compares with its threshold. */

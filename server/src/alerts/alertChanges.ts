@@ -1,4 +1,12 @@
-import { TIER_RULES, toInstant, type Alert, type AlertInput, type Tier } from '@tickpane/core';
+import {
+  getAlertRule,
+  isRuleReachable,
+  TIER_RULES,
+  toInstant,
+  type Alert,
+  type AlertInput,
+  type Tier,
+} from '@tickpane/core';
 
 import { createUnauthorizedError } from '../accounts/authentication';
 import type { ServerContext } from '../context';
@@ -15,6 +23,9 @@ export async function saveAlert(
   input: AlertInput,
   { ifExists }: { readonly ifExists: 'keep' | 'replace' },
 ): Promise<Alert> {
+  if (!isRuleReachable(getAlertRule(input))) {
+    throw new HttpError(400, 'invalid_request', 'threshold: A percent fall must be less than 100');
+  }
   const baseline = await fetchBaseline(context, input.symbol);
   const savedAlerts = await changeAlerts(context, userId, async (transaction, tier) => {
     const alerts = await listAlerts(transaction, userId);

@@ -75,7 +75,7 @@ export function AlertRow({ alert, onEdit }: AlertRowProps) {
 }
 
 function getStatus({ pendingUpload, isPaused, state }: StoredAlert): AlertStatus {
-  if (!pendingUpload) return state;
+  if (!pendingUpload || (isPaused && state === 'paused')) return state;
   return isPaused ? 'pausing' : 'saving';
 }
 

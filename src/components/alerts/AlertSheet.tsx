@@ -1,4 +1,4 @@
-import { getAlertRule, hasFeature, type AlertType } from '@tickpane/core';
+import { hasFeature, type AlertType } from '@tickpane/core';
 import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
 
@@ -7,7 +7,7 @@ import { useAlertDraft, type AlertDraft } from '@/hooks/useAlertDraft';
 import { useSignIn } from '@/hooks/useSignIn';
 import { getText } from '@/i18n';
 import { deleteAlertWithUndo, saveAlert } from '@/lib/alerts/alertActions';
-import { openPlans } from '@/lib/navigation';
+import { openAiPlan } from '@/lib/navigation';
 import type { StoredAlert } from '@/stores/alerts';
 import { useIsSignedIn, useTier } from '@/stores/session';
 import { useTheme } from '@/theme';
@@ -65,7 +65,7 @@ export function AlertSheet({ alert, symbol, onClose }: AlertSheetProps) {
       {fields.type === 'nl' && !lock && <SentenceField draft={draft} />}
       {lock && <LockedSentenceField message={lock.message} onPress={lock.onPress} />}
       {definition && (
-        <RulePreview rule={getAlertRule(definition)} isTriggered={alert?.state === 'triggered'} />
+        <RulePreview definition={definition} editedAlert={alert} isDuplicate={draft.isDuplicate} />
       )}
     </Sheet>
   );
@@ -82,7 +82,7 @@ function useSentenceLock(closeSheet: () => void): SentenceLock | null {
       actionLabel: getText('common.seePlans'),
       onPress() {
         closeSheet();
-        openPlans();
+        openAiPlan();
       },
     };
   }
@@ -122,7 +122,7 @@ function SheetActions({ alert, draft, onClose }: AlertSheetProps & { readonly dr
       ) : (
         <Button
           label={getText(fields.type === 'nl' ? 'alerts.sentence.confirm' : 'alerts.save')}
-          isDisabled={!definition}
+          isDisabled={!definition || draft.isDuplicate}
           onPress={handleSave}
           className="flex-1"
         />

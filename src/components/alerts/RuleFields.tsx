@@ -1,4 +1,4 @@
-import { parseThreshold, type AlertRule } from '@tickpane/core';
+import { isRuleReachable, parseThreshold, type AlertRule } from '@tickpane/core';
 
 import { SegmentedControl, TextField } from '@/components/ui';
 import type { AlertDraft } from '@/hooks/useAlertDraft';
@@ -33,7 +33,7 @@ export function RuleFields({ type, draft }: RuleFieldsProps) {
       {fields.symbol !== null && (
         <>
           {/* First, so that it stays above the keyboard on a small phone. */}
-          <ThresholdField type={type} symbol={fields.symbol} draft={draft} />
+          <ThresholdField key={type} type={type} symbol={fields.symbol} draft={draft} />
           <SegmentedControl
             label={getText('alerts.form.comparator')}
             choices={comparatorChoices}
@@ -48,16 +48,27 @@ export function RuleFields({ type, draft }: RuleFieldsProps) {
 
 function ThresholdField({ type, symbol, draft }: RuleFieldsProps & { readonly symbol: string }) {
   const quote = useQuote(symbol);
-  const text = draft.fields.thresholdText;
+  const { comparator, thresholdTexts } = draft.fields;
+  const text = thresholdTexts[type];
   const isSettled = useDebouncedValue(text, ERROR_DELAY_MS) === text;
-  const isInvalid = isSettled && text.trim() !== '' && parseThreshold(text) === null;
+
+  function getError(): string | null {
+    if (!isSettled || text.trim() === '') return null;
+    const threshold = parseThreshold(text);
+    if (threshold === null) return getText('alerts.form.threshold.invalid');
+    const isReachable = isRuleReachable({ type, symbol, comparator, threshold });
+    return isReachable ? null : getText('alerts.form.threshold.unreachable');
+  }
+
   return (
     <TextField
       label={getText(`alerts.form.${type}.threshold`)}
       value={text}
-      onChangeText={(thresholdText) => draft.updateFields({ thresholdText })}
+      onChangeText={(typedText) =>
+        draft.updateFields({ thresholdTexts: { ...thresholdTexts, [type]: typedText } })
+      }
       suffix={type === 'percent' ? '%' : (quote?.currency ?? undefined)}
-      error={isInvalid ? getText('alerts.form.threshold.invalid') : null}
+      error={getError()}
       inputMode="decimal"
       returnKeyType="done"
       maxLength={MAX_THRESHOLD_TEXT_LENGTH}

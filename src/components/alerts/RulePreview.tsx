@@ -1,7 +1,9 @@
 import {
   describeAlertRule,
   formatRuleValue,
+  getAlertRule,
   isRuleMet,
+  type AlertDefinition,
   type AlertRule,
   type Quote,
 } from '@tickpane/core';
@@ -10,19 +12,33 @@ import { View } from 'react-native';
 
 import { AppText, Icon } from '@/components/ui';
 import { getText } from '@/i18n';
+import { isPausedByUser, type StoredAlert } from '@/stores/alerts';
 import { useQuote } from '@/stores/quotes';
 import { useTheme } from '@/theme';
 
 interface RulePreviewProps {
-  readonly rule: AlertRule;
-  readonly isTriggered: boolean;
+  readonly definition: AlertDefinition;
+  readonly editedAlert: StoredAlert | undefined;
+  readonly isDuplicate: boolean;
 }
 
 /** The rule in words, so that a mistyped number or a misread sentence is caught before saving. */
-export function RulePreview({ rule, isTriggered }: RulePreviewProps) {
+export function RulePreview({ definition, editedAlert, isDuplicate }: RulePreviewProps) {
   const { tw } = useTheme();
+  const rule = getAlertRule(definition);
   const quote = useQuote(rule.symbol);
-  const note = isTriggered ? getText('alerts.preview.triggered') : getAlreadyMetNote(rule, quote);
+  // The other types show the listing's name in their symbol field.
+  const subject =
+    definition.type === 'nl' && quote ? `${quote.name} (${rule.symbol})` : rule.symbol;
+
+  function getNote(): string | null {
+    if (isDuplicate) return getText('alerts.preview.duplicate');
+    if (isPausedByUser(editedAlert)) return getText('alerts.preview.paused');
+    if (editedAlert?.state === 'triggered') return getText('alerts.preview.triggered');
+    return getAlreadyMetNote(rule, quote);
+  }
+
+  const note = getNote();
   return (
     <View
       accessible
@@ -36,9 +52,11 @@ export function RulePreview({ rule, isTriggered }: RulePreviewProps) {
           {getText('alerts.preview.lead')}
         </AppText>
       </View>
-      <AppText variant="subheading">{describeAlertRule(rule, quote?.currency ?? null)}</AppText>
+      <AppText variant="subheading">
+        {describeAlertRule(rule, quote?.currency ?? null, subject)}
+      </AppText>
       {note ? (
-        <AppText variant="small" color="secondary">
+        <AppText variant="small" color={isDuplicate ? 'danger' : 'secondary'}>
           {note}
         </AppText>
       ) : null}

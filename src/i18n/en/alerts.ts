@@ -54,12 +54,15 @@ export const alertsText = {
   'alerts.form.percent.below': 'Down',
   'alerts.form.percent.threshold': 'Change since the previous close',
   'alerts.form.threshold.invalid': 'Enter a number above zero, such as 4.50.',
+  'alerts.form.threshold.unreachable': 'Enter a fall of less than 100%.',
 
   'alerts.preview.lead': 'Notify me when',
   'alerts.preview.met.price':
     '{symbol} is already at {value}, so this alert waits for the next crossing.',
   'alerts.preview.met.percent':
     '{symbol} is already at {value} today, so this alert fires at the next check.',
+  'alerts.preview.duplicate': 'You already have this alert.',
+  'alerts.preview.paused': 'This alert stays paused until you resume it.',
   'alerts.preview.triggered': 'This alert has already fired. It can fire again next session.',
 
   'alerts.sentence.label': 'Describe your alert',

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { syncAlerts } from '@/lib/alerts/syncAlerts';
 import { completeOnboarding } from '@/stores/onboarding';
 
-import { NATURAL_LANGUAGE } from '../../fixtures/alerts';
+import { buildAlertRule, NATURAL_LANGUAGE } from '../../fixtures/alerts';
 import { renderApp } from '../support/renderApp';
 import { signInAs } from '../support/sessions';
 import { setUpTestApp } from '../support/testApp';
@@ -40,6 +40,39 @@ describe('the alert sheet', () => {
     await fillPriceAlert('abc');
     expect(await screen.findByText(/Enter a number above zero/)).toBeOnTheScreen();
     expect(await findButton('Save alert')).toBeDisabled();
+  });
+
+  it('does not carry a price over to Percent', async () => {
+    await fillPriceAlert('150');
+    fireEvent.press(screen.getByRole('radio', { name: 'Percent' }));
+    expect(await screen.findByLabelText('Change since the previous close')).toHaveDisplayValue('');
+  });
+
+  it('refuses a fall of 100% or more', async () => {
+    await fillPriceAlert('');
+    fireEvent.press(screen.getByRole('radio', { name: 'Percent' }));
+    fireEvent.press(await screen.findByRole('radio', { name: 'Down' }));
+    fireEvent.changeText(screen.getByLabelText('Change since the previous close'), '150');
+    expect(await screen.findByText('Enter a fall of less than 100%.')).toBeOnTheScreen();
+    expect(await findButton('Save alert')).toBeDisabled();
+  });
+
+  it('refuses a rule that another alert has', async () => {
+    await saveAndSyncAlert({ threshold: '100' });
+    await fillPriceAlert('100.00');
+    expect(await screen.findByText('You already have this alert.')).toBeOnTheScreen();
+    expect(await findButton('Save alert')).toBeDisabled();
+  });
+
+  it('names the listing that a sentence was matched to', async () => {
+    await signInAs(app, 'ai');
+    app.server.setReply('POST /alerts/parse', buildAlertRule());
+    renderApp('/alerts');
+    await pressButton('New alert');
+    fireEvent.press(await screen.findByRole('radio', { name: 'Natural language' }));
+    fireEvent.changeText(await screen.findByLabelText('Describe your alert'), 'apple hits 100');
+    await pressButton('Continue');
+    expect(await screen.findByText(/^Apple Inc\. \(AAPL\) rises/)).toBeOnTheScreen();
   });
 
   it('saves offline, and the alert becomes active once the server is back', async () => {

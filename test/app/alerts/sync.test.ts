@@ -2,7 +2,13 @@ import { endSession } from '@/lib/account/sessionToken';
 import { exportAlerts, importAlerts } from '@/lib/alerts/alertBackup';
 import { syncAlerts } from '@/lib/alerts/syncAlerts';
 import { useAlertHistoryStore } from '@/stores/alertHistory';
-import { getAlerts, removeAlert, saveAlertDefinition, useAlertsStore } from '@/stores/alerts';
+import {
+  getAlerts,
+  removeAlert,
+  restoreAlert,
+  saveAlertDefinition,
+  useAlertsStore,
+} from '@/stores/alerts';
 import { useSessionStore } from '@/stores/session';
 
 import { buildAlert, buildAlertEvent, NATURAL_LANGUAGE } from '../../fixtures/alerts';
@@ -113,6 +119,52 @@ describe('syncing alerts', () => {
       'Bearer guest-token',
       'Bearer account-token',
     ]);
+  });
+});
+
+describe('an alert that is deleted while signed out', () => {
+  async function deleteWhileSignedOut() {
+    await signInAs(app, 'live');
+    await saveAndSyncAlert();
+    await endSession('account-token', 'signOut');
+    await syncAlerts();
+
+    const [alert] = getAlerts();
+    app.server.setReply(`DELETE /alerts/${alert.id}`, () => void serverData.alerts.pop(), 204);
+    removeAlert(alert.id);
+    await syncAlerts();
+    return alert;
+  }
+
+  async function signInToAccountWith({ id }) {
+    await signInAs(app, 'live');
+    serverData.alerts = [buildAlert({ id, serverId: 'original' })];
+    await syncAlerts();
+  }
+
+  it('is deleted from the account at sign-in', async () => {
+    await signInToAccountWith(await deleteWhileSignedOut());
+    expect([getAlerts(), serverData.alerts]).toEqual([[], []]);
+  });
+
+  it('stays in the account after Undo', async () => {
+    const alert = await deleteWhileSignedOut();
+    restoreAlert(alert);
+    await signInToAccountWith(alert);
+    expect(getAlerts()).toMatchObject([{ serverId: 'original' }]);
+  });
+});
+
+describe('editing a paused alert', () => {
+  it.each([
+    ['keeps the user’s pause', null, true],
+    ['ends a pause that a split caused', '10-for-1', false],
+  ])('%s', async (_case, splitRatio, isPaused) => {
+    const alert = await saveAndSyncAlert();
+    Object.assign(serverData.alerts[0], { state: 'paused', isPaused: true, splitRatio });
+    await syncAlerts();
+    saveAlertDefinition({ ...alert, threshold: '110' });
+    expect(getAlerts()).toMatchObject([{ threshold: '110', isPaused }]);
   });
 });
 

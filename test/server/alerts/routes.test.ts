@@ -61,6 +61,7 @@ describe('creating an alert', () => {
     { type: 'volume' },
     { threshold: '0' },
     { threshold: '-5' },
+    { type: 'percent', comparator: 'below', threshold: '100' },
     { threshold: '1e400' },
     { threshold: '9'.repeat(13) },
     { lastTriggeredSession: '2027-02-30' },
