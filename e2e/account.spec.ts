@@ -9,7 +9,7 @@ function getCurrentPlan(page) {
 
 async function openPopup(page, buttonName) {
   const popup = page.waitForEvent('popup');
-  await page.getByRole('button', { name: buttonName }).click();
+  await page.getByRole('button', { name: buttonName, exact: true }).click();
   return popup;
 }
 
@@ -33,7 +33,8 @@ test('a guest keeps a purchase after signing in with an emailed code', async ({ 
   const [message] = await app.sendControl('GET', '/mail');
   await popup.getByLabel('Six-digit code').fill(message.subject);
   await popup.waitForEvent('close', { timeout: 0 });
-  await expect(page.getByRole('button', { name: 'Sign in' })).toBeHidden();
+  await page.getByRole('button', { name: 'Continue to Portfolio' }).click();
+  await expect(page.getByRole('button', { name: 'Link Brokerage' })).toBeVisible();
 
   await app.open('/settings');
   await expect(page.getByText('buyer@example.com')).toBeVisible();

@@ -8,7 +8,7 @@ import { Button, EmptyState } from '@/components/ui';
 import { usePortfolioDigest } from '@/hooks/useDigests';
 import { useSignIn } from '@/hooks/useSignIn';
 import { getText } from '@/i18n';
-import { openPlans } from '@/lib/navigation';
+import { openAiPlan } from '@/lib/navigation';
 import { useIsSignedIn, useTier } from '@/stores/session';
 
 import { AttributionSection } from './AttributionSection';
@@ -66,7 +66,7 @@ function LockedState() {
       title={getText('common.upgradeToView')}
       message={getText('digest.locked.message')}
     >
-      <Button label={getText('common.seePlans')} onPress={openPlans} />
+      <Button label={getText('common.seePlans')} onPress={openAiPlan} />
     </EmptyState>
   );
 }

@@ -1,5 +1,7 @@
-import { PAID_TIERS, PRIVACY_PATH, TERMS_PATH } from '@tickpane/core';
+import { PRIVACY_PATH, TERMS_PATH } from '@tickpane/core';
+import { router, useLocalSearchParams } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { StackScreen } from '@/components/shell/Screen';
@@ -24,17 +26,38 @@ const LEGAL_LINKS = [
 export function PlansScreen() {
   const { tw } = useTheme();
   const currentTier = useTier();
-  const needsSignIn = !useIsSignedIn() && currentTier !== 'free';
+  const isSignedIn = useIsSignedIn();
   const products = useProducts();
+  const { tier: requestedTier } = useLocalSearchParams();
+  const [initial] = useState({ tier: currentTier, isSignedIn });
+
+  // A user who buys Live here keeps it first. One who arrives with it has only AI left to buy.
+  const isAiFirst = requestedTier === 'ai' || currentTier === 'ai' || initial.tier === 'live';
+  const tiers = isAiFirst ? (['ai', 'live'] as const) : (['live', 'ai'] as const);
+
+  function renderNextStep(): ReactNode {
+    if (!isSignedIn) return <SignInPrompt hasPlan={currentTier !== 'free'} />;
+    const hadPortfolioAccess = initial.isSignedIn && initial.tier !== 'free';
+    if (currentTier === 'free' || hadPortfolioAccess) return null;
+    return (
+      <Button
+        label={getText('plans.openPortfolio')}
+        onPress={() => router.dismissTo('/portfolio')}
+      />
+    );
+  }
+
   return (
     <StackScreen
+      // Resets the scroll position when the order changes.
+      key={tiers[0]}
       title={getText('plans.title')}
       subtitle={getText('plans.subtitle', { plan: getPlanName(currentTier) })}
       actions={<RestoreButton />}
-      footer={needsSignIn && <SignInPrompt />}
+      footer={renderNextStep()}
     >
       <AppText role="heading" variant="headline" className="max-w-72 px-1 pt-1">
-        {getText('plans.headline')}
+        {getText(`plans.headline.${tiers[0]}`)}
       </AppText>
       <View style={tw('gap-3')}>
         {products.isError && (
@@ -44,7 +67,7 @@ export function PlansScreen() {
             action={{ label: getText('common.retry'), onPress: () => void products.refetch() }}
           />
         )}
-        {PAID_TIERS.map((tier) => (
+        {tiers.map((tier) => (
           <PaidPlanCard key={tier} tier={tier} products={products} />
         ))}
         <PlanCard tier="free" isCurrent={currentTier === 'free'} />
@@ -69,14 +92,25 @@ function RestoreButton() {
   );
 }
 
-function SignInPrompt() {
+function SignInPrompt({ hasPlan }: { readonly hasPlan: boolean }) {
   const { signIn, isSigningIn } = useSignIn();
+  const buttonProps = { isLoading: isSigningIn, onPress: signIn };
+  if (!hasPlan) {
+    return (
+      <Button
+        label={getText('plans.subscriberSignIn')}
+        variant="bare"
+        size="small"
+        {...buttonProps}
+      />
+    );
+  }
   return (
     <>
       <AppText variant="small" color="secondary" className="text-center">
         {getText('plans.signInMessage')}
       </AppText>
-      <Button label={getText('account.signIn')} isLoading={isSigningIn} onPress={signIn} />
+      <Button label={getText('account.signIn')} {...buttonProps} />
     </>
   );
 }

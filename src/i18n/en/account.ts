@@ -21,7 +21,8 @@ export const accountText = {
 
   'plans.title': 'Plans',
   'plans.subtitle': 'You’re on {plan}',
-  'plans.headline': 'Your portfolio, on your home screen',
+  'plans.headline.live': 'Your portfolio, on your home screen',
+  'plans.headline.ai': 'Your portfolio, explained daily',
   'plans.name.free': 'Free',
   'plans.name.live': 'Live',
   'plans.name.ai': 'AI',
@@ -68,6 +69,8 @@ export const accountText = {
   'plans.otherStore': 'You subscribed through {store}. Change or cancel your plan there.',
   'plans.lookupFailed': 'Couldn’t load prices',
   'plans.signInMessage': 'One more step: sign in to link a brokerage.',
+  'plans.subscriberSignIn': 'Already subscribed? Sign in',
+  'plans.openPortfolio': 'Continue to Portfolio',
   'plans.store.apple': 'the App Store',
   'plans.store.google': 'Google Play',
   'plans.terms':

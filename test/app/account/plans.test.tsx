@@ -44,6 +44,23 @@ it('states the store’s prices and renewal terms', async () => {
   expect(screen.getByText('Renews at ¥3,900 every 3 months until you cancel.')).toBeOnTheScreen();
 });
 
+it('offers Sign in to a signed-out user on Free', async () => {
+  renderApp('/plans');
+  expect(await screen.findByRole('button', { name: /Sign in$/ })).toBeOnTheScreen();
+});
+
+it.each([
+  ['Live', 'free', '/plans'],
+  ['AI', 'free', '/plans?tier=ai'],
+  ['AI', 'live', '/plans'],
+  ['AI', 'ai', '/plans'],
+] as const)('lists %s first for the %s tier at %s', async (expectedName, tier, url) => {
+  await signInAs(app, tier);
+  renderApp(url);
+  const [firstName] = await screen.findAllByText(/^(Live|AI)$/);
+  expect(firstName).toHaveTextContent(expectedName);
+});
+
 it('offers Retry instead of Buy after a failed lookup', async () => {
   app.services.billing.getProducts.mockRejectedValueOnce(new Error('Store unavailable'));
   renderApp('/plans');

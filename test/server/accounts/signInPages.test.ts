@@ -131,6 +131,13 @@ describe('an emailed code', () => {
     expect((await submitCode(stack, challenge)).statusCode).toBe(410);
   });
 
+  it('is announced as new after a resend', async () => {
+    const challenge = await requestCode(stack);
+    advanceClock(30);
+    const { headers } = await requestResend(challenge);
+    expect((await stack.app.inject(`/auth/${headers.location}`)).body).toContain('New code sent');
+  });
+
   it('can be replaced after it expires', async () => {
     const email = generateEmail();
     const expiredChallenge = await requestCode(stack, email);

@@ -15,13 +15,14 @@ const DELETE_BUTTON = html`<button class="danger">Delete my account</button>`;
 export function renderCodePage(
   challenge: EmailChallenge,
   now: number,
-  error: string | null = null,
+  { error = null, isResent = false }: { error?: string | null; isResent?: boolean },
 ): Html {
   const { token, email, authorization } = challenge;
   return renderPage(
-    'Check your email',
+    isResent ? 'New code sent' : 'Check your email',
     html`<p>
         We sent a code to <strong>${email}</strong>. It works for ${CODE_LIFETIME_MINUTES} minutes.
+        ${isResent ? 'The previous code no longer works.' : ''}
       </p>
       <form method="post" action="${getCodePageUrl(token)}">
         <label for="code">Six-digit code</label>

@@ -19,6 +19,7 @@ import {
 } from './emailChallenges';
 
 const querystring = v.object({ challenge: v.string() });
+const pageQuerystring = v.object({ ...querystring.entries, resent: v.optional(v.literal('true')) });
 const form = { consumes: FORM_CONTENT_TYPES, body: v.object({ code: v.string() }) };
 
 /** The second step of both sign-in and account deletion: check the emailed code, then act. */
@@ -27,16 +28,17 @@ export function registerCodeRoutes(app: App, context: ServerContext): void {
 
   function showError(reply: FastifyReply, challenge: EmailChallenge, error: unknown): FastifyReply {
     return sendFormError(reply, error, (message) =>
-      renderCodePage(challenge, clock.now(), message),
+      renderCodePage(challenge, clock.now(), { error: message }),
     );
   }
 
   app.get(
     '/auth/code',
-    { schema: { summary: 'Code entry page', querystring } },
+    { schema: { summary: 'Code entry page', querystring: pageQuerystring } },
     async (request, reply) => {
       const challenge = await requireChallenge(database, request.query.challenge);
-      return sendPage(reply, renderCodePage(challenge, clock.now()));
+      const isResent = request.query.resent !== undefined;
+      return sendPage(reply, renderCodePage(challenge, clock.now(), { isResent }));
     },
   );
 
@@ -73,7 +75,7 @@ export function registerCodeRoutes(app: App, context: ServerContext): void {
       try {
         const token = await startChallenge(context, challenge, request.ip);
         await deleteChallenge(database, challenge.token);
-        return reply.redirect(getCodePageUrl(token), 303);
+        return reply.redirect(`${getCodePageUrl(token)}&resent=true`, 303);
       } catch (error) {
         return showError(reply, challenge, error);
       }
