@@ -5,7 +5,7 @@ import { Line, Svg } from 'react-native-svg';
 import { AppText } from '@/components/ui';
 import { useTheme } from '@/theme';
 
-import { getPriceY, PLOT_HEIGHT, type ChartGeometry } from './geometry';
+import { getBarX, getPriceY, PLOT_HEIGHT, type ChartGeometry } from './geometry';
 import type { TimeTick } from './timeAxis';
 
 const TICK_BOTTOM = PLOT_HEIGHT + 4;
@@ -28,13 +28,13 @@ interface ChartFrameProps extends PropsWithChildren {
 /** The grid and both axes. `children` are SVG elements. */
 export function ChartFrame({ geometry, width, timeTicks, children }: ChartFrameProps) {
   const { tw, colors } = useTheme();
-  const { plotWidth, barWidth } = geometry;
+  const { plotWidth } = geometry;
   const rows = geometry.priceTicks.map(({ price, label }) => ({
     label,
     y: getPriceY(geometry, price),
   }));
   const columns = timeTicks
-    .map(({ index, label }) => ({ label, x: index * barWidth }))
+    .map(({ index, label }) => ({ label, x: getBarX(geometry, index) }))
     .filter(({ x }) => x + MAX_TIME_LABEL_WIDTH <= width);
 
   return (

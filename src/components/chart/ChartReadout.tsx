@@ -51,7 +51,7 @@ export function ChartReadout({ series, listing, sharedIndex, children }: ChartRe
       {bar && (
         <View
           testID="chart-readout"
-          style={tw('absolute -inset-px flex-row items-center gap-2 bg-surface')}
+          style={tw('absolute -inset-px flex-row items-center gap-1.5 bg-surface')}
         >
           <BarReadout series={series} listing={listing} bar={bar} />
         </View>
@@ -84,7 +84,7 @@ function BarReadout({ series, listing, bar }: BarReadoutProps) {
       {PRICE_COLUMNS.map((fields) => (
         <View key={fields[0]} style={tw('gap-1')}>
           {fields.map((field) => (
-            <View key={field} style={tw('flex-row justify-between gap-1')}>
+            <View key={field} style={tw('flex-row justify-between gap-0.5')}>
               <AppText {...READOUT_TEXT_PROPS} color="secondary">
                 {getText(`chart.${field}`)}
               </AppText>
