@@ -76,7 +76,7 @@ test('Hide amounts leaves no money in the text, the spoken labels or the widgets
   const widget = await openWithPortfolioWidget(app, 'ai');
 
   await page.getByRole('tab', { name: 'Portfolio' }).click();
-  await page.getByRole('button', { name: 'Chart the value' }).click();
+  await page.getByRole('radio', { name: 'Value', exact: true }).click();
   await page.getByRole('button', { name: 'Hide amounts' }).click();
   await expect(widget).not.toContainText('$');
   expect(await widget.ariaSnapshot()).not.toContain('$');

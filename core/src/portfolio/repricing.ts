@@ -4,6 +4,7 @@ import type { Decimal } from '../decimal';
 import { isPossibleSplit } from '../market/splits';
 import { roundMoney, toMajorUnit } from './money';
 import { computePositionValue } from './positions';
+import type { Money } from './schemas';
 import type { MarketPrices, Position, SessionQuote } from './types';
 
 /** Just under a 2-for-1 split, which a quote with an unadjusted previous close shows as a move. */
@@ -13,6 +14,15 @@ export interface PricedPosition extends Position {
   /** The quote that replaced the brokerage's price. */
   readonly quote: SessionQuote | null;
   readonly dayGain: Decimal | null;
+}
+
+export interface HeldPosition extends PricedPosition {
+  readonly accountId: string;
+  readonly excluded: boolean;
+}
+
+export function listValues(positions: readonly PricedPosition[]): Money[] {
+  return positions.flatMap(({ currency, value }) => (value ? [{ currency, amount: value }] : []));
 }
 
 /** Applies the current session's quote if it matches the position's listing and currency. */

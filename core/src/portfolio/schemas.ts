@@ -25,6 +25,8 @@ export const BrokerConnectionSchema = v.object({
   /** The user must sign in to the brokerage again before a sync can succeed. */
   isLoginExpired: v.boolean(),
   isSyncing: v.boolean(),
+  /** Another connection to the institution already provides all of its accounts. */
+  isDuplicate: v.boolean(),
 });
 export type BrokerConnection = v.InferOutput<typeof BrokerConnectionSchema>;
 

@@ -1,6 +1,7 @@
 import { Big } from 'big.js';
 
 import { computeAllocation, computeGainPercent, getEntryId, getPositionLabels } from './allocation';
+import { applyRoundingDifference, computeRoundingDifference } from './conversionRounding';
 import { groupItems } from './grouping';
 import { buildHistory, type HistoryRecords } from './history';
 import {
@@ -10,7 +11,7 @@ import {
   sumMoney,
   type ExchangeRates,
 } from './money';
-import { repricePosition, type PricedPosition } from './repricing';
+import { listValues, repricePosition, type HeldPosition } from './repricing';
 import { computePerformance } from './returns';
 import type {
   BoxGroup,
@@ -31,11 +32,6 @@ export interface PortfolioRecords extends HistoryRecords {
   readonly estimatedFlows: readonly Money[];
 }
 
-interface HeldPosition extends PricedPosition {
-  readonly accountId: string;
-  readonly excluded: boolean;
-}
-
 export function valuePortfolio(records: PortfolioRecords, market: MarketPrices): Portfolio {
   const { rates, sessionDate } = market;
   const allPositions = listHeldPositions(records, market);
@@ -44,8 +40,12 @@ export function valuePortfolio(records: PortfolioRecords, market: MarketPrices):
   const currency = selectCurrency(accounts, records.preferredCurrency);
 
   const balances = records.accounts.flatMap(({ cash }) => cash);
-  const { total, unconverted } = sumMoney([...balances, ...listValues(positions)], currency, rates);
-  const allocation = computeAllocation(positions, currency, rates);
+  const rowSum = sumMoney([...balances, ...listValues(positions)], currency, rates);
+  const { total, allocation } = applyRoundingDifference(
+    { total: rowSum.total, allocation: computeAllocation(positions, currency, rates) },
+    computeRoundingDifference(records.accounts, positions, currency, rates),
+    positions.filter((position) => position.currency !== currency),
+  );
   const dayGain = sumKnownAmounts(allocation.map((entry) => entry.dayGain));
   const [newestQuote] = positions
     .flatMap(({ quote }) => quote ?? [])
@@ -73,7 +73,7 @@ export function valuePortfolio(records: PortfolioRecords, market: MarketPrices):
     pricesAsOf: newestQuote?.asOf ?? null,
     staleAt: newestQuote?.staleAt ?? null,
     unpricedCount: unpricedValues.length,
-    unconverted,
+    unconverted: rowSum.unconverted,
     estimatedDeposits: sumMoney(records.estimatedFlows, currency, rates).total,
     connections: records.connections,
     accounts,
@@ -93,10 +93,6 @@ function listHeldPositions(records: PortfolioRecords, market: MarketPrices): Hel
       excluded: position.box !== null && records.excludedGroupIds.includes(position.box.id),
     })),
   );
-}
-
-function listValues(positions: readonly PricedPosition[]): Money[] {
-  return positions.flatMap(({ currency, value }) => (value ? [{ currency, amount: value }] : []));
 }
 
 /** Largest first. An account with no exchange rate counts as empty. */

@@ -30,8 +30,13 @@ export async function listConnections(
   type Row = Omit<BrokerConnection, 'lastSyncAt'> & { lastSyncAt: Date | null };
   const { rows } = await database.query<Row>(
     `SELECT id, user_id AS "userId", institution, state, last_sync_at AS "lastSyncAt",
-            is_login_expired AS "isLoginExpired", is_syncing AS "isSyncing"
-     FROM brokerage_connections WHERE user_id = $1 AND state <> 'disconnected'
+            is_login_expired AS "isLoginExpired", is_syncing AS "isSyncing",
+            last_sync_at IS NOT NULL AND NOT has_accounts
+              AND bool_or(has_accounts) OVER (PARTITION BY institution) AS "isDuplicate"
+     FROM brokerage_connections connections, LATERAL (
+       SELECT EXISTS (SELECT FROM portfolio_accounts WHERE connection_id = connections.id)
+     ) AS accounts (has_accounts)
+     WHERE user_id = $1 AND state <> 'disconnected'
      ORDER BY institution, id`,
     [userId],
   );

@@ -77,8 +77,9 @@ export async function disconnectBrokerage(
   await runInTransaction(database, async (transaction) => {
     const externalUserId = await lockPortfolio(transaction, userId);
     const { externalId } = await requireConnection(transaction, userId, connectionId);
-    const isLastConnection = (await listConnections(transaction, userId)).length === 1;
-    if (!externalUserId || isLastConnection) return deletePortfolioData(transaction, userId);
+    const connections = await listConnections(transaction, userId);
+    const remaining = connections.filter(({ id }) => id !== connectionId);
+    if (!externalUserId || remaining.length === 0) return deletePortfolioData(transaction, userId);
 
     await deleteAccounts(transaction, connectionId, { exceptIds: [] });
     // Another connection may report the same accounts, so the remaining ones become due.
@@ -86,6 +87,9 @@ export async function disconnectBrokerage(
       `UPDATE brokerage_connections SET next_sync_at = $2 WHERE user_id = $1 AND state = 'active'`,
       [userId, toInstant(clock.now())],
     );
+    for (const { id, isDuplicate } of remaining) {
+      if (isDuplicate) await queueSync(transaction, id, clock.now());
+    }
     await transaction.query(
       `UPDATE brokerage_connections
        SET state = 'disconnected', institution = '', next_sync_at = NULL WHERE id = $1`,

@@ -63,7 +63,7 @@ function AllocationChart({ allocation }: Pick<Portfolio, 'allocation'>) {
   return (
     <>
       <View style={tw('flex-row flex-wrap items-center justify-center gap-x-6 gap-y-4')}>
-        <Donut slices={slices} holdingCount={longs.length} />
+        <Donut slices={slices} holdingCount={allocation.length} />
         <View style={tw('min-w-36 max-w-full grow gap-1.5')}>
           {slices.map((slice) => (
             <LegendRow key={slice.id} {...slice} />

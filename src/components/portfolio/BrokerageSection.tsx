@@ -44,7 +44,7 @@ function BrokerageSettings() {
           <ManagedConnection
             key={connection.id}
             connection={connection}
-            isLast={connections.length === 1}
+            otherConnections={connections.filter(({ id }) => id !== connection.id)}
           />
         ))}
         <SwitchRow
@@ -62,12 +62,20 @@ function BrokerageSettings() {
 
 interface ManagedConnectionProps {
   readonly connection: BrokerConnection;
-  readonly isLast: boolean;
+  readonly otherConnections: readonly BrokerConnection[];
 }
 
-function ManagedConnection({ connection, isLast }: ManagedConnectionProps) {
+function ManagedConnection({ connection, otherConnections }: ManagedConnectionProps) {
   const { id, institution } = connection;
   const [isConfirming, setIsConfirming] = useState(false);
+
+  function getMessage(): string {
+    if (otherConnections.length === 0) return getText('brokerage.disconnect.lastMessage');
+    return otherConnections.some((other) => other.institution === institution)
+      ? getText('brokerage.disconnect.sharedMessage', { institution })
+      : getText('brokerage.disconnect.message');
+  }
+
   return (
     <View>
       <ConnectionRow connection={connection} />
@@ -82,7 +90,7 @@ function ManagedConnection({ connection, isLast }: ManagedConnectionProps) {
       {isConfirming && (
         <RemovalSheet
           title={getText('brokerage.disconnect.title', { institution })}
-          message={getText(`brokerage.disconnect.${isLast ? 'lastMessage' : 'message'}`)}
+          message={getMessage()}
           confirmLabel={getText('brokerage.disconnect')}
           successMessage={getText('brokerage.disconnected', { institution })}
           removeData={() => disconnectBrokerage(id)}

@@ -25,7 +25,7 @@ export function HistoryReadout({ points, currency, caption, sharedIndex }: Histo
   const point = activePoint ?? points.at(-1);
 
   return (
-    <View style={tw('flex-1 gap-1.5')}>
+    <View style={tw('gap-1.5')}>
       <View style={tw('flex-row gap-x-4')}>
         <LegendItem
           label={getText('portfolio.history.return')}

@@ -12,7 +12,7 @@ import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { PLOT_HEIGHT, TIME_AXIS_HEIGHT } from '@/components/chart/geometry';
-import { AppText, Button, Card, EmptyState, SegmentedControl } from '@/components/ui';
+import { AppText, Card, ChipGroup, EmptyState, SegmentedControl } from '@/components/ui';
 import { useAmountFormat } from '@/hooks/useAmountFormat';
 import { getText } from '@/i18n';
 import { getChangeColor, useTheme } from '@/theme';
@@ -23,6 +23,10 @@ import { buildChartPoints, type HistoryMode } from './historySeries';
 import { StatisticCard, StatisticGrid } from './StatisticCard';
 
 const RANGE_CHOICES = PERFORMANCE_RANGES.map((range) => ({ value: range, label: range }));
+const MODE_CHOICES = (['return', 'value'] as const).map((mode) => ({
+  value: mode,
+  label: getText(`portfolio.history.mode.${mode}`),
+}));
 
 interface RangeProps {
   readonly portfolio: Portfolio;
@@ -87,7 +91,6 @@ function RangeChart({
   const sharedIndex = useSharedValue<number | null>(null);
 
   const mode = isHidden ? 'return' : selectedMode;
-  const otherMode = mode === 'return' ? 'value' : 'return';
   const points = buildChartPoints(getRangeHistory(portfolio, range));
   const chartProps = { points, sharedIndex, currency: portfolio.currency };
   const startsAtLinking = performance.startDate === portfolio.history[0]?.date;
@@ -102,19 +105,15 @@ function RangeChart({
       style={tw('mx-3 mt-3 gap-3')}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <View style={tw('flex-row gap-2')}>
-        <HistoryReadout {...chartProps} caption={caption} />
-        {!isHidden && (
-          <Button
-            label={getText(`portfolio.history.mode.${otherMode}`)}
-            spokenLabel={getText(`portfolio.history.mode.${otherMode}.spoken`)}
-            size="small"
-            className="min-w-[68px] self-start"
-            variant="tinted"
-            onPress={() => setSelectedMode(otherMode)}
-          />
-        )}
-      </View>
+      {!isHidden && (
+        <ChipGroup
+          label={getText('portfolio.history.mode')}
+          choices={MODE_CHOICES}
+          value={mode}
+          onChange={setSelectedMode}
+        />
+      )}
+      <HistoryReadout {...chartProps} caption={caption} />
       <View style={{ height: PLOT_HEIGHT + TIME_AXIS_HEIGHT }}>
         {width > 0 && <HistoryChart {...chartProps} mode={mode} width={width} />}
       </View>

@@ -69,15 +69,19 @@ function PortfolioContent() {
   }
 
   const hasAccounts = portfolio.accounts.length > 0;
-  const importing = connections.find(({ state }) => state === 'linking');
+  const importing = connections.find(
+    ({ state, isSyncing }) => state === 'linking' || (state === 'active' && isSyncing),
+  );
   if (importing && !hasAccounts) return <ImportingState institution={importing.institution} />;
 
-  const inactiveConnections = connections.filter(({ state }) => state !== 'active');
+  const flaggedConnections = connections.filter(
+    ({ state, isDuplicate }) => state !== 'active' || isDuplicate,
+  );
   return (
     <>
-      {inactiveConnections.length > 0 && (
+      {flaggedConnections.length > 0 && (
         <RowGroup>
-          {inactiveConnections.map((connection) => (
+          {flaggedConnections.map((connection) => (
             <ConnectionRow key={connection.id} connection={connection} />
           ))}
         </RowGroup>

@@ -33,7 +33,7 @@ export function PortfolioSummary({ portfolio }: SummaryProps) {
   return (
     <View style={tw('gap-2 px-1')}>
       <TotalValue portfolio={portfolio} />
-      <DayChangeNote portfolio={portfolio} />
+      <DayChangeNotes portfolio={portfolio} />
       <TotalNotes portfolio={portfolio} />
       <View style={tw('flex-row flex-wrap gap-x-3')}>
         {asOfTexts.map((text) => (
@@ -93,24 +93,26 @@ function TotalValue({ portfolio }: SummaryProps) {
   );
 }
 
-/** Options, bonds and funds that are not priced yet keep the brokerage's price. */
-function DayChangeNote({ portfolio }: SummaryProps) {
-  const omittedEntries = portfolio.allocation.filter(
-    ({ marketValue, dayGain }) => marketValue !== null && dayGain === null,
-  );
-  const [largest] = omittedEntries;
-  if (!largest || portfolio.dayGain === null) return null;
+/** Everything that makes the day change differ from the last step of the history. */
+function DayChangeNotes({ portfolio }: SummaryProps) {
+  const { allocation, accounts, holdings, currency } = portfolio;
+  if (portfolio.dayGain === null) return null;
 
-  return (
-    <AppText variant="caption" color="secondary">
-      {getPluralText('portfolio.dayOmits', omittedEntries.length, { name: largest.symbol })}
+  const names = formatNames(allocation.filter(({ dayGain }) => dayGain === null));
+  const notes = names ? [getText('portfolio.dayOmits', { names })] : [];
+  if ([...accounts, ...holdings].some((item) => item.currency !== currency)) {
+    notes.push(getText('portfolio.dayOmitsRates'));
+  }
+  return notes.map((text) => (
+    <AppText key={text} variant="caption" color="secondary">
+      {text}
     </AppText>
-  );
+  ));
 }
 
 /** Everything that makes the total differ from the brokerage's statement. */
 function TotalNotes({ portfolio }: SummaryProps) {
-  const { groups, unconverted, unpricedCount, currency } = portfolio;
+  const { groups, unconverted, holdings, currency } = portfolio;
   const { formatAmount, maskText } = useAmountFormat();
 
   const excludedGroups = groups.filter(({ excluded }) => excluded);
@@ -120,7 +122,8 @@ function TotalNotes({ portfolio }: SummaryProps) {
     const amount = `${money.currency} ${maskText(formatNumber(money.amount, decimalPlaces))}`;
     return getText('portfolio.unconverted', { amount });
   });
-  if (unpricedCount > 0) warnings.push(getPluralText('portfolio.unpriced', unpricedCount));
+  const names = formatNames(holdings.filter((item) => item.marketValue === null && !item.excluded));
+  if (names) warnings.push(getText('portfolio.unpriced', { names }));
 
   return (
     <>
@@ -138,4 +141,12 @@ function TotalNotes({ portfolio }: SummaryProps) {
       ))}
     </>
   );
+}
+
+/** `A`, `A and B`, or `A and 2 others`. Undefined when `items` is empty. */
+function formatNames(items: readonly { readonly symbol: string }[]): string | undefined {
+  const symbols = new Set(items.map(({ symbol }) => symbol));
+  const [first, second] = symbols;
+  if (!first || !second) return first;
+  return getPluralText('portfolio.names', symbols.size - 1, { first, second });
 }

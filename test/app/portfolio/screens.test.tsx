@@ -18,6 +18,20 @@ const SOLD_BOX = {
   marketValue: '-9800.00',
   excluded: true,
 };
+const UNPRICED_HOLDING = {
+  id: 'account-1_0',
+  accountId: 'account-1',
+  entryId: 'UNLISTED:USD',
+  symbol: 'UNLISTED',
+  name: 'Unlisted Inc.',
+  currency: 'USD',
+  quantity: '10',
+  price: null,
+  costBasis: null,
+  marketValue: null,
+  isBoxLeg: false,
+  excluded: false,
+};
 
 const app = setUpTestApp();
 
@@ -62,10 +76,11 @@ describe('the Portfolio tab', () => {
 
   it('names everything that the total leaves out', async () => {
     const unconverted = [{ currency: 'JPY', amount: '150000.00' }];
-    await renderPortfolio({ groups: [SOLD_BOX], unconverted, unpricedCount: 1 });
+    const holdings = [UNPRICED_HOLDING];
+    await renderPortfolio({ groups: [SOLD_BOX], unconverted, holdings, unpricedCount: 1 });
     expect(screen.getByText('Excludes $9,800.00 owed')).toBeVisible();
     expect(screen.getByText('Plus JPY 150,000 not converted')).toBeVisible();
-    expect(screen.getByText('Incomplete: 1 holding has no price')).toBeVisible();
+    expect(screen.getByText('Incomplete: no price for UNLISTED')).toBeVisible();
   });
 
   it('names an option that the day change omits', async () => {
@@ -80,7 +95,23 @@ describe('the Portfolio tab', () => {
 
   it('has no note about the day change when every holding has a quote', async () => {
     await renderPortfolio();
-    expect(screen.queryByText(/^Day change leaves out/)).toBeNull();
+    expect(screen.queryByText(/day change/i)).toBeNull();
+  });
+
+  it('says that the day change omits exchange rates when an account is converted', async () => {
+    await renderPortfolio({ currency: 'GBP' });
+    expect(screen.getByText(/^Exchange-rate moves/)).toBeVisible();
+  });
+
+  it('counts short and unpriced holdings in the donut', async () => {
+    await renderPortfolio({
+      allocation: [
+        buildAllocationEntry(),
+        buildAllocationEntry({ symbol: 'F', marketValue: '-2000.00' }),
+        buildAllocationEntry({ symbol: 'UNLISTED', marketValue: null, percent: null }),
+      ],
+    });
+    expect(screen.getByText('3', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   it('lists short positions below the donut', async () => {
@@ -98,6 +129,15 @@ describe('the Portfolio tab', () => {
     await renderPortfolio();
     fireEvent.press(screen.getByLabelText('Value, descending'));
     expect(screen.getAllByLabelText(/for the day$/)[0]).toHaveTextContent(/^NVDA/);
+  });
+
+  it('says so when a retry fails too', async () => {
+    const failedConnection = { ...CONNECTION, state: 'error' };
+    await renderPortfolio({ connections: [failedConnection] });
+    const connections = [{ ...failedConnection, isSyncing: true }];
+    app.server.setReply('POST /brokerages/connection-1/retry', { connections });
+    fireEvent.press(screen.getByLabelText('Retry Alder Securities'));
+    expect(await screen.findByText(/^Alder Securities still isn’t syncing/)).toBeOnTheScreen();
   });
 
   it('retries a failed sync and removes the notice once it succeeds', async () => {

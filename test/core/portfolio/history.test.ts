@@ -174,3 +174,31 @@ describe('the history', () => {
     expect(getRangeHistory(portfolio, '1M').map(({ date }) => date)).toEqual(dates.slice(1));
   });
 });
+
+describe('an account in another currency', () => {
+  // Each JPY 100 converts to 0.67, while the account's JPY 300 converts to 2.00.
+  const positions = ['A', 'B', 'C'].map((symbol) =>
+    buildShares(symbol, 1, 100, { currency: 'JPY' }),
+  );
+  const records = {
+    accounts: [
+      buildSyncedAccount({ cash: 1000 }),
+      buildSyncedAccount({ id: 'yen', currency: 'JPY', positions }),
+    ],
+    snapshots: [
+      buildSnapshot(TUESDAY, 1000),
+      buildSnapshot(TUESDAY, 300, 0, { accountId: 'yen', currency: 'JPY' }),
+    ],
+  };
+  const market = { rates: { JPY: '150' } };
+
+  it('rounds to the same cent in the total and in the history', () => {
+    const { total, performance } = valueRecords(records, market);
+    expect([total, performance.All.startValue]).toEqual(['1002.00', '1002.00']);
+  });
+
+  it('has rows that add up to its converted value', () => {
+    const values = valueRecords(records, market).allocation.map(({ marketValue }) => marketValue);
+    expect(values).toEqual(['0.66', '0.67', '0.67']);
+  });
+});

@@ -94,10 +94,16 @@ describe('an account that is linked twice', () => {
     expect((await (await linkTwice()).getPortfolio()).total).toBe('10000.00');
   });
 
+  it('marks only the second connection as a duplicate', async () => {
+    const investor = await linkTwice();
+    const originals = (await investor.getConnections()).filter(({ isDuplicate }) => !isDuplicate);
+    expect(originals).toMatchObject([{ id: investor.connection.id }]);
+  });
+
   it('moves to the remaining connection after a disconnect', async () => {
     const investor = await linkTwice();
     await investor.sendRequest('DELETE', `/brokerages/${investor.connection.id}`);
-    await runJobAfter(stack, MINUTE_MS);
+    await stack.jobs.drainQueue();
     expect((await investor.getPortfolio()).total).toBe('10000.00');
   });
 
