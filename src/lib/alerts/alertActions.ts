@@ -12,7 +12,7 @@ import {
   type StoredAlert,
 } from '@/stores/alerts';
 import { getTier } from '@/stores/session';
-import { showToast } from '@/stores/toast';
+import { showToast, showUndoToast } from '@/stores/toast';
 
 import { requestNotificationPermission } from './notificationPermission';
 import { startAlertSync } from './syncAlerts';
@@ -50,9 +50,5 @@ export function deleteAlertWithUndo(alert: StoredAlert): void {
 
   removeAlert(alert.id);
   startAlertSync();
-  showToast({
-    kind: 'success',
-    message: getText('alerts.deleted'),
-    action: { label: getText('common.undo'), onPress: undoDeletion },
-  });
+  showUndoToast(getText('alerts.deleted'), undoDeletion);
 }
