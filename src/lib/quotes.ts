@@ -1,5 +1,6 @@
 import { MAX_SYMBOLS_PER_REQUEST, QuotesResponseSchema, splitIntoChunks } from '@tickpane/core';
 
+import { setIsMarketDataDown } from '@/stores/connectivity';
 import { saveQuotes } from '@/stores/quotes';
 
 import { requestApi } from './api/client';
@@ -12,6 +13,7 @@ export async function fetchQuotes(symbols: Iterable<string>): Promise<void> {
 
 async function fetchQuoteBatch(symbols: readonly string[]): Promise<void> {
   const params = { symbols: symbols.join(',') };
-  const { quotes } = await requestApi(QuotesResponseSchema, { url: '/quotes', params });
+  const { quotes, isOutage } = await requestApi(QuotesResponseSchema, { url: '/quotes', params });
   saveQuotes(quotes);
+  setIsMarketDataDown(isOutage ?? false);
 }

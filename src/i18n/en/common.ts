@@ -32,7 +32,7 @@ export const commonText = {
   'quote.unavailable': 'No price yet',
 
   'offline.title': 'Offline',
-  'offline.message': 'Showing saved data',
+  'offline.message': 'Data isn’t updating',
 
   'storage.writeFailed': 'Not saved',
   'storage.writeFailedMessage': 'Your phone may be out of space',

@@ -3,6 +3,7 @@ import { syncAlerts } from '@/lib/alerts/syncAlerts';
 import { refreshPortfolioDigest } from '@/lib/digests/refreshDigests';
 import { refreshPortfolio } from '@/lib/portfolio/refreshPortfolio';
 import { flushStores, waitForHydration } from '@/lib/storage/persistedStore';
+import { setIsMarketDataDown } from '@/stores/connectivity';
 import { evictUnusedQuotes } from '@/stores/quotes';
 import { publishWidgets } from '@/widgets/publishing';
 
@@ -26,7 +27,10 @@ export async function refreshAll(): Promise<void> {
 
 async function runRefresh(): Promise<void> {
   await waitForHydration();
-  const requests = Promise.all([fetchMarketNeeds(getMarketNeeds()), fetchUserData()]);
+  const needs = getMarketNeeds();
+  // With no symbol to request, no reply would report the end of an outage.
+  if (needs.symbols.length === 0) setIsMarketDataDown(false);
+  const requests = Promise.all([fetchMarketNeeds(needs), fetchUserData()]);
   await waitWithTimeout(requests, FETCH_TIMEOUT_MS);
   // The needs are read again because symbols may have been added during the requests.
   evictUnusedQuotes(new Set(getMarketNeeds().symbols));

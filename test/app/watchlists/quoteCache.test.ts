@@ -1,8 +1,10 @@
+import { fetchMarketStatus } from '@/lib/market';
 import { fetchQuotes } from '@/lib/quotes';
+import { refreshAll } from '@/lib/refresh/refreshAll';
 import { selectIsOffline, useConnectivityStore } from '@/stores/connectivity';
 import { evictUnusedQuotes, saveQuotes, useQuotesStore } from '@/stores/quotes';
 
-import { buildQuote } from '../../fixtures/market';
+import { buildMarketStatus, buildQuote } from '../../fixtures/market';
 import { setUpTestApp } from '../support/testApp';
 
 const app = setUpTestApp();
@@ -72,4 +74,28 @@ it('counts a slow server as offline until its reply arrives', async () => {
   await fetchQuotes(['AAPL']);
   unsubscribe();
   expect(offlineStates).toEqual([true, false]);
+});
+
+describe('a market data outage', () => {
+  beforeEach(async () => {
+    app.server.setReply('GET /quotes', { quotes: [buildQuote()], missing: [], isOutage: true });
+    await fetchQuotes(['AAPL']);
+  });
+
+  it('counts as offline although other requests succeed', async () => {
+    app.server.setReply('GET /market/status', buildMarketStatus());
+    await fetchMarketStatus();
+    expect(isOffline()).toBe(true);
+  });
+
+  it('ends with the next fresh quotes', async () => {
+    app.server.setReply('GET /quotes', { quotes: [buildQuote()], missing: [] });
+    await fetchQuotes(['AAPL']);
+    expect(isOffline()).toBe(false);
+  });
+
+  it('ends with a refresh that has no symbol to request', async () => {
+    await refreshAll();
+    expect(isOffline()).toBe(false);
+  });
 });
