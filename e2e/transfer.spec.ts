@@ -70,7 +70,7 @@ test('the import preview names the symbols that do not fit the plan', async ({ a
 test('a file that is not text is refused with the cause', async ({ app, page }) => {
   await app.open('/import');
   await chooseFile(page, 'Choose a file', await readFile('assets/favicon.png'));
-  await expect(page.getByRole('status')).toContainText('isn’t a UTF-8 text file');
+  await expect(page.getByRole('status').getByText('isn’t a UTF-8 text file')).toBeVisible();
 });
 
 test('a list is shared as its symbols', async ({ app, page }) => {

@@ -2,12 +2,11 @@ import * as v from 'valibot';
 
 import { AlertDefinitionSchema } from './alerts';
 import { SettingsSchema } from './settings';
-import { ImportError } from './symbolImport';
+import { BACKUP_FORMAT, ImportError } from './symbolImport';
 import { InstantSchema } from './time';
 import { WatchlistSchema } from './watchlists';
 import { WidgetSetupSchema } from './widgets';
 
-const BACKUP_FORMAT = 'tickpane-backup';
 const BACKUP_VERSION = 1;
 
 const HeaderSchema = v.looseObject({ format: v.literal(BACKUP_FORMAT), version: v.number() });

@@ -25,6 +25,9 @@ const TITLE_PATTERN =
   /^sep=|\b(watch ?lists?|lists?|portfolio|stocks|symbols|tickers|holdings|positions|export(ed)?|report|generated)\b/i;
 const PROSE_PATTERN = /[a-z]\S{0,20}\s+[A-Z]/;
 const SPACED_CLASS_PATTERN = /^[a-z]{2,5} [ab]$/i;
+/** `AAPL Apple Inc`. Captures the symbol and the name. */
+const SYMBOL_AND_NAME_PATTERN = /^([A-Z][A-Z.-]{0,14}) (.*[A-Z][a-z].*)/s;
+const NAME_WORD_PATTERN = /^[A-Z][a-z]{3,}$/;
 const MIN_FOOTNOTE_WORD_COUNT = 5;
 
 /**
@@ -92,16 +95,31 @@ function readListEntries(text: string): ImportEntry[] {
     .flat()
     .map((cell) => trimCell(cell).replace(LABEL_PREFIX_PATTERN, ''))
     .filter((cell) => cell && !SECTION_PATTERN.test(cell));
-  return removeLeadingTitles(cells)
+  const entryCells = removeLeadingTitles(cells)
     .filter((cell) => !isColumnName(cell))
-    .flatMap((cell) => (isSpaceSeparatedList(cell) ? cell.split(/\s+/) : cell))
-    .map(readSymbolCell);
+    .flatMap(splitListCell);
+  // Beside `TSLA`, `Tesla` is a name, although it has the shape of a symbol.
+  const hasUpperCaseSymbols = entryCells.some((cell) => /^[A-Z]{2,5}$/.test(cell));
+  return entryCells.map((cell) =>
+    hasUpperCaseSymbols && NAME_WORD_PATTERN.test(cell)
+      ? { text: cell, reason: 'unsupported' }
+      : readSymbolCell(cell),
+  );
+}
+
+function splitListCell(cell: string): string[] {
+  const symbolAndName = SYMBOL_AND_NAME_PATTERN.exec(cell)?.slice(1);
+  return symbolAndName?.map(trimCell) ?? (isSpaceSeparatedList(cell) ? cell.split(/\s+/) : [cell]);
 }
 
 /** After the first entry, text such as `Acme Holdings` may name a holding, so it is kept. */
 function removeLeadingTitles(cells: readonly string[]): string[] {
   const headerIndex = cells.findIndex(isColumnName);
   const firstEntryIndex = cells.findIndex((cell, index) => {
+    // `BKNG Booking Holdings` has a title's word, but the next row shows that it is an entry.
+    if ([cell, cells[index + 1] ?? ''].every((text) => SYMBOL_AND_NAME_PATTERN.test(text))) {
+      return true;
+    }
     if (index > headerIndex) return !TITLE_PATTERN.test(cell);
     // The line directly above a header is its title, even if it looks like a symbol.
     return index < headerIndex - 1 && 'symbol' in readSymbolCell(cell);

@@ -3,7 +3,6 @@ import {
   SKIP_REASONS,
   TIER_RULES,
   WatchlistNameSchema,
-  type SymbolList,
 } from '@tickpane/core';
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -14,6 +13,8 @@ import * as v from 'valibot';
 import { StackScreen } from '@/components/shell/Screen';
 import { Button, ChipGroup, EmptyState, Section, TextField, type Choice } from '@/components/ui';
 import { getPluralText, getText } from '@/i18n';
+import { navigateBack } from '@/lib/navigation';
+import type { ImportPreview } from '@/stores/importPreview';
 import { useTier } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 import {
@@ -28,17 +29,7 @@ import { useTheme } from '@/theme';
 
 import { EntryGroup } from './EntryGroup';
 
-interface ImportPreviewScreenProps {
-  readonly sourceName: string;
-  readonly list: SymbolList;
-  readonly onChangeSource: () => void;
-}
-
-export function ImportPreviewScreen({
-  sourceName,
-  list,
-  onChangeSource,
-}: ImportPreviewScreenProps) {
+export function ImportPreviewScreen({ sourceName, list }: ImportPreview) {
   const { tw } = useTheme();
   const limits = TIER_RULES[useTier()];
   const watchlists = useWatchlistsStore((state) => state.watchlists);
@@ -81,7 +72,7 @@ export function ImportPreviewScreen({
         label={getText('import.changeSource')}
         variant="bare"
         size="small"
-        onPress={onChangeSource}
+        onPress={navigateBack}
       />
     </>
   );

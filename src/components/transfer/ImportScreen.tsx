@@ -1,26 +1,28 @@
 import { useMutation } from '@tanstack/react-query';
 import { readSymbolList } from '@tickpane/core';
+import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { StackScreen } from '@/components/shell/Screen';
 import { AppText, Banner, Button, TextField } from '@/components/ui';
 import { getText } from '@/i18n';
 import { getImportErrorText, pickTextFile, type TextFile } from '@/lib/transfer/pickTextFile';
-
-import { ImportPreviewScreen } from './ImportPreviewScreen';
+import { setImportPreview } from '@/stores/importPreview';
 
 export function ImportScreen() {
   const [pastedText, setPastedText] = useState('');
   const reading = useMutation({
     async mutationFn(getFile: () => Promise<TextFile | null>) {
       const file = await getFile();
-      return file && { sourceName: file.name, list: readSymbolList(file.text) };
+      if (!file) return;
+      setImportPreview({ sourceName: file.name, list: readSymbolList(file.text) });
+      Keyboard.dismiss();
+      router.navigate('/import-preview');
     },
   });
-
-  if (reading.data) return <ImportPreviewScreen {...reading.data} onChangeSource={reading.reset} />;
 
   const previewButton = (
     <Button

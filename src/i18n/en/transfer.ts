@@ -27,12 +27,13 @@ export const transferText = {
   'import.group.future': 'Skipped: futures',
   'import.group.cusip': 'Skipped: bonds and others with no ticker',
   'import.group.summary': 'Skipped: totals',
-  'import.group.unsupported': 'Skipped: not a symbol we can price',
+  'import.group.unsupported': 'Skipped: names, and symbols we can’t price',
 
   'import.error.tooLarge': 'This is over 2 MB. Export only the list and try again.',
   'import.error.notText': 'This isn’t a UTF-8 text file. Save it as “CSV UTF-8” and try again.',
   'import.error.unclosedQuote':
     'A quotation mark is opened but never closed, so the rows after it can’t be read.',
+  'import.error.unexpectedBackup': 'This is a Tickpane backup. Use Restore a backup in Settings.',
   'import.error.notBackup': 'This file isn’t a complete Tickpane backup. Nothing was changed.',
   'import.error.damagedBackup': 'This backup is damaged. Nothing was changed.',
   'import.error.newerBackup': 'This backup is from a newer Tickpane. Update the app to restore it.',

@@ -12,8 +12,9 @@ export interface TextFile {
 export async function pickTextFile(): Promise<TextFile | null> {
   const file = await getServices().files.pickFile(MAX_IMPORT_BYTES);
   if (!file) return null;
-  if (!file.bytes)
+  if (!file.bytes) {
     throw new ImportError('tooLarge', `${file.name} exceeds ${MAX_IMPORT_BYTES} bytes`);
+  }
   return { name: file.name, text: new TextDecoder().decode(file.bytes) };
 }
 

@@ -29,6 +29,16 @@ describe('a plain list', () => {
     });
   });
 
+  it.each([
+    ['a space', 'BKNG Booking Holdings\nTSLA Tesla'],
+    ['a tab', 'BKNG\tBooking Holdings\nTSLA\tTesla'],
+  ])('separates each symbol from the name that follows %s', (_label, text) => {
+    expect(readSymbolList(text)).toMatchObject({
+      symbols: ['BKNG', 'TSLA'],
+      skipped: [{ text: 'Booking Holdings' }, { text: 'Tesla' }],
+    });
+  });
+
   it.each(['Acme Holdings', 'old list', '#KO'])('reports %s instead of dropping it', (text) => {
     expect(readSymbolList(`PEP\n${text}`).skipped).toEqual([{ text, reason: 'unsupported' }]);
   });
@@ -114,6 +124,7 @@ describe('a refused file', () => {
     ['tooLarge', 'A'.repeat(MAX_IMPORT_BYTES + 1)],
     ['notText', 'PK\u0003\u0004\u0000\u0000'],
     ['notText', '%PDF-1.7'],
+    ['unexpectedBackup', '{"format":"tickpane-backup","version":1}'],
     ['unclosedQuote', 'Symbol,Name\nPEP,"Soda\nKO,Cola'],
     ['unclosedQuote', 'Symbol,Name\nPEP,"Soda\nKO,Cola\nT,"Phones"\nV,Cards'],
   ])('fails with the code %s', (code, text) => {
