@@ -14,6 +14,7 @@ import { createWidgetDraft, pinWidgetSetup, useWidgetSetupsStore } from '@/store
 import { PlacementSteps } from './PlacementSteps';
 import { SetupCard } from './SetupCard';
 import { SetupEditor } from './SetupEditor';
+import { sortSetups } from './sortSetups';
 import { createGalleryDrafts, TypeGallery } from './TypeGallery';
 import { useSetupEditor } from './useSetupEditor';
 
@@ -54,7 +55,7 @@ export function WidgetsScreen() {
     <TabScreen title={getText('tabs.widgets')} actions={newWidgetButton} onRefresh={refreshAll}>
       {setups.length > 0 && (
         <Section title={getText('widgets.yours')}>
-          {setups.map((setup) => (
+          {sortSetups(setups, data.watchlists).map((setup) => (
             <SetupCard
               key={setup.id}
               setup={setup}

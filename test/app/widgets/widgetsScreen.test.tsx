@@ -77,6 +77,18 @@ describe('the Widgets tab with numbered setups', () => {
     expect(screen.getByText('Configure widget')).toBeOnTheScreen();
   });
 
+  it('lists a setup with a deleted list first, then the newest', async () => {
+    addWidgetSetup({ ...createWidgetDraft('watchlist'), sourceRef: 'deleted-list' });
+    addWidgetSetup(createWidgetDraft('digest'));
+    addWidgetSetup(createWidgetDraft('marketNews'));
+    renderApp('/widgets');
+
+    const buttons = await screen.findAllByRole('button', { name: /^Edit / });
+
+    const labels = buttons.map((button) => button.props.accessibilityLabel);
+    expect(labels).toEqual(['Edit Watchlist', 'Edit Market News', 'Edit Digest']);
+  });
+
   it('restores a deleted setup on Undo', async () => {
     const setup = addWidgetSetup(createWidgetDraft('digest'), 4);
     renderApp('/widgets');

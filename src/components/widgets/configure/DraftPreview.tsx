@@ -16,6 +16,7 @@ import { WidgetPreview } from '../WidgetPreview';
 /** Leaves room below the pinned preview for the scrolling options. */
 const RESERVED_WINDOW_HEIGHT = 580;
 const MIN_PREVIEW_HEIGHT = WIDGET_DIMENSIONS.small.height * 0.7;
+const MIN_LARGE_PREVIEW_WINDOW_FRACTION = 0.32;
 
 interface DraftPreviewProps {
   readonly draft: WidgetDraft;
@@ -28,7 +29,9 @@ export function DraftPreview({ draft, data, onSizeChange }: DraftPreviewProps) {
   const windowHeight = useWindowDimensions().height;
   const [wallpaper, setWallpaper] = useState(scheme);
   const otherWallpaper = wallpaper === 'light' ? 'dark' : 'light';
-  const maxHeight = Math.max(windowHeight - RESERVED_WINDOW_HEIGHT, MIN_PREVIEW_HEIGHT);
+  const minHeight =
+    draft.size === 'large' ? windowHeight * MIN_LARGE_PREVIEW_WINDOW_FRACTION : MIN_PREVIEW_HEIGHT;
+  const maxHeight = Math.max(windowHeight - RESERVED_WINDOW_HEIGHT, minHeight);
 
   return (
     <View style={tw('gap-2 border-b border-line px-4 pb-3')}>
