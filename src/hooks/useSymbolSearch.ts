@@ -6,10 +6,11 @@ import { requestApi } from '@/lib/api/client';
 import { useDebouncedValue } from './useDebouncedValue';
 
 const DEBOUNCE_MS = 350;
+const CASHTAG_SIGN_PATTERN = /^\$(?=\w)/;
 
 /** Searches as `text` changes, keeping the earlier results visible in the meantime. */
 export function useSymbolSearch(text: string): UseQueryResult<SymbolMatch[]> {
-  const query = useDebouncedValue(text.trim(), DEBOUNCE_MS);
+  const query = useDebouncedValue(text.trim().replace(CASHTAG_SIGN_PATTERN, ''), DEBOUNCE_MS);
   return useQuery({
     queryKey: ['symbols', query],
     queryFn: () => searchSymbols(query),

@@ -28,12 +28,9 @@ export function OnboardingScreen() {
     <View style={tw('flex-1 bg-canvas')}>
       <LightStatusBar />
       <View style={[tw('bg-header'), { height: insets.top }]} />
-      <ScrollView
-        bounces={false}
-        contentContainerStyle={[tw('grow'), { paddingBottom: insets.bottom }]}
-      >
+      <ScrollView bounces={false} contentContainerStyle={tw('grow')}>
         <Hero />
-        <View style={tw('gap-4 p-4')}>
+        <View style={tw('p-4')}>
           <RowGroup>
             {HIGHLIGHTS.map(({ key, icon }) => (
               <Row
@@ -44,21 +41,20 @@ export function OnboardingScreen() {
               />
             ))}
           </RowGroup>
-          <Disclaimer />
-          <View style={tw('gap-1')}>
-            <Button
-              label={getText('onboarding.allow')}
-              size="large"
-              onPress={() => requestNotificationPermission().finally(completeOnboarding)}
-            />
-            <Button
-              label={getText('onboarding.skip')}
-              variant="bare"
-              onPress={completeOnboarding}
-            />
-          </View>
         </View>
       </ScrollView>
+      <View
+        style={[tw('gap-3 border-t border-line px-4 pt-3'), { paddingBottom: insets.bottom + 4 }]}
+      >
+        <Disclaimer />
+        <View style={tw('gap-1')}>
+          <Button
+            label={getText('onboarding.allow')}
+            onPress={() => requestNotificationPermission().finally(completeOnboarding)}
+          />
+          <Button label={getText('onboarding.skip')} variant="bare" onPress={completeOnboarding} />
+        </View>
+      </View>
     </View>
   );
 }

@@ -40,7 +40,7 @@ export function ChipGroup<Value>({ label, choices, value, onChange }: ChoiceGrou
   );
 }
 
-/** A single choice among a few short labels that share one line. */
+/** A single choice among a few short labels that share one line, unless large text wraps them. */
 export function SegmentedControl<Value>({
   label,
   choices,
@@ -49,7 +49,11 @@ export function SegmentedControl<Value>({
 }: ChoiceGroupProps<Value>) {
   const { tw } = useTheme();
   return (
-    <View role="radiogroup" aria-label={label} style={tw('flex-row rounded-xl bg-muted px-1')}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={tw('flex-row flex-wrap rounded-xl bg-muted px-1')}
+    >
       {choices.map((choice) => (
         <ChoiceButton
           key={String(choice.value)}
@@ -65,7 +69,7 @@ export function SegmentedControl<Value>({
 
 const SHAPES = {
   chip: { target: 'max-w-full', face: 'rounded-full border border-line-strong px-3' },
-  segment: { target: 'shrink grow', face: 'rounded-lg px-1' },
+  segment: { target: 'shrink grow', face: 'rounded-lg px-1.5' },
 };
 
 interface ChoiceButtonProps<Value> {
@@ -99,7 +103,7 @@ function ChoiceButton<Value>({ choice, isSelected, onChange, shape }: ChoiceButt
           weight="bold"
           color={color}
           maxFontSizeMultiplier={1.4}
-          className="shrink text-center"
+          className="min-w-0 shrink text-center"
         >
           {choice.label}
         </AppText>

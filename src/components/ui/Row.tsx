@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
@@ -74,7 +76,14 @@ export function OptionRow({ isSelected, onPress, role = 'radio', ...content }: O
       pressedClassName="bg-muted"
     >
       <RowContent {...content} />
-      {isSelected && <Icon icon={Check} color="accent" />}
+      {role === 'radio' && isSelected && <Icon icon={Check} color="accent" />}
+      {role === 'checkbox' && (
+        <Icon
+          icon={isSelected ? SquareCheck : Square}
+          size={24}
+          color={isSelected ? 'accent' : 'secondary'}
+        />
+      )}
     </Touchable>
   );
 }

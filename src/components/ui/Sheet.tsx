@@ -12,9 +12,9 @@ import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { SheetModal } from './SheetModal';
 
-const TITLE_BAR_HEIGHT = 64;
 const MIN_BOTTOM_PADDING = 16;
-/** Used until the first layout. At zero, an auto-focused field would be scrolled out of position. */
+// Used until the first layout. At zero, an auto-focused field would be scrolled out of position.
+const ESTIMATED_HEADER_HEIGHT = 64;
 const ESTIMATED_CONTENT_HEIGHT = 160;
 
 /** Sheets are drawn above the navigator, so each hides while another screen covers its own. */
@@ -43,7 +43,7 @@ export function Sheet({
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
   const isScreenFocused = use(ScreenFocusContext);
-  const [headerHeight, setHeaderHeight] = useState(TITLE_BAR_HEIGHT);
+  const [headerHeight, setHeaderHeight] = useState(ESTIMATED_HEADER_HEIGHT);
   const [contentHeight, setContentHeight] = useState(ESTIMATED_CONTENT_HEIGHT);
   const [footerHeight, setFooterHeight] = useState(0);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -102,10 +102,10 @@ export function Sheet({
 function TitleBar({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>) {
   const { tw } = useTheme();
   return (
-    <View style={{ height: TITLE_BAR_HEIGHT }}>
+    <View>
       <View style={tw('mt-2 h-1 w-10 self-center rounded-full bg-line-strong')} />
-      <View style={tw('flex-1 flex-row items-center pl-4 pr-1.5')}>
-        <AppText role="heading" variant="heading" numberOfLines={1} className="flex-1">
+      <View style={tw('min-h-13 flex-row items-center py-1 pl-4 pr-1.5')}>
+        <AppText role="heading" variant="heading" className="flex-1">
           {title}
         </AppText>
         <IconButton icon={X} label={getText('common.close')} onPress={onClose} />

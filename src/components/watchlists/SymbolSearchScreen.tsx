@@ -5,8 +5,9 @@ import { View } from 'react-native';
 
 import { SymbolSearch } from '@/components/quotes/SymbolSearch';
 import { StackScreen } from '@/components/shell/Screen';
-import { AppText, IconDisc, RowGroup, Section, Touchable } from '@/components/ui';
+import { AppText, Button, IconDisc, RowGroup, Section, Touchable } from '@/components/ui';
 import { getText } from '@/i18n';
+import { navigateBack } from '@/lib/navigation';
 import { addSymbolWithToast } from '@/lib/watchlistActions';
 import { useSelectedWatchlist } from '@/stores/watchlists';
 import { useTheme } from '@/theme';
@@ -23,8 +24,16 @@ const SUGGESTIONS: readonly SymbolMatch[] = [
 export function SymbolSearchScreen() {
   const watchlist = useSelectedWatchlist();
   const name = watchlist?.name ?? getText('watchlists.defaultName');
+  // The toast for each added symbol covers the header's Back button.
+  const doneButton = (
+    <Button label={getText('common.done')} variant="tinted" size="small" onPress={navigateBack} />
+  );
   return (
-    <StackScreen title={getText('search.title')} subtitle={getText('search.subtitle', { name })}>
+    <StackScreen
+      title={getText('search.title')}
+      subtitle={getText('search.subtitle', { name })}
+      footer={doneButton}
+    >
       <SymbolSearch
         renderMatches={(matches) => (
           <MatchList title={getText('search.results')} matches={matches} />

@@ -109,7 +109,7 @@ function EditorRow({ item, isLast }: { readonly item: WatchlistItem; readonly is
         label={getText('watchlists.remove', { name: symbol })}
         onPress={() => removeItemWithUndo(item)}
       />
-      <AppText variant="subheading" className="flex-1">
+      <AppText variant="subheading" className="min-w-0 flex-1">
         {symbol}
       </AppText>
       <MoveButtons

@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { completeOnboarding } from '@/stores/onboarding';
 import { saveQuotes } from '@/stores/quotes';
@@ -88,4 +88,21 @@ describe('after onboarding', () => {
     renderApp(`/watchlist/${banks.id}`);
     expect(await screen.findByText('JPM')).toBeOnTheScreen();
   });
+});
+
+it('searches for a cashtag without its dollar sign', async () => {
+  app.server.setReply('GET /symbols', { results: [] });
+  renderApp('/search');
+  fireEvent.changeText(await screen.findByLabelText('Symbol or company name'), '$aapl');
+  await screen.findByText('No matches');
+  expect(app.server.getRequests('GET /symbols')[0].query).toEqual({ q: 'aapl' });
+});
+
+it('returns from the import preview to the pasted text', async () => {
+  renderApp('/import');
+  fireEvent.changeText(await screen.findByLabelText('Or paste symbols'), 'AAPL');
+  await pressButton('Preview');
+  await screen.findByText('Will be added');
+  await pressButton('Back');
+  expect(await screen.findByLabelText('Or paste symbols')).toHaveDisplayValue('AAPL');
 });
