@@ -15,9 +15,9 @@ const DEFAULT_JOB_NAME = 'check-alerts';
 export function PriceControls() {
   function handleSubmit(event: FormEvent<HTMLFormElement>): void {
     const fields = readSubmittedFields(event);
-    const symbol = normalizeSymbol(String(fields.symbol));
-    void runAction(`${symbol} is now ${fields.last}.`, async () => {
-      const prices = { last: fields.last, prevClose: fields.prevClose || undefined };
+    const symbol = normalizeSymbol(String(fields.get('symbol')));
+    void runAction(`${symbol} is now ${fields.get('last')}.`, async () => {
+      const prices = { last: fields.get('last'), prevClose: fields.get('prevClose') || undefined };
       await controlClient.put(`/prices/${encodeURIComponent(symbol)}`, prices);
       await refreshAll();
     });
@@ -45,7 +45,7 @@ export function JobControls() {
   const jobNames = useControlValue<string[]>('/jobs') ?? [];
 
   function handleSubmit(event: FormEvent<HTMLFormElement>): void {
-    const { jobName } = readSubmittedFields(event);
+    const jobName = readSubmittedFields(event).get('jobName');
     void runAction(`Ran ${jobName}.`, async () => {
       await controlClient.post(`/jobs/${jobName}`, {});
       await refreshAll();
@@ -99,9 +99,7 @@ export function LoginControls() {
   );
 }
 
-function readSubmittedFields(
-  event: FormEvent<HTMLFormElement>,
-): Record<string, FormDataEntryValue> {
+function readSubmittedFields(event: FormEvent<HTMLFormElement>): FormData {
   event.preventDefault();
-  return Object.fromEntries(new FormData(event.currentTarget));
+  return new FormData(event.currentTarget);
 }
