@@ -28,7 +28,8 @@ export function OnboardingScreen() {
     <View style={tw('flex-1 bg-canvas')}>
       <LightStatusBar />
       <View style={[tw('bg-header'), { height: insets.top }]} />
-      <ScrollView bounces={false} contentContainerStyle={tw('grow')}>
+      {/* Focusable because it contains no control through which a keyboard could scroll it. */}
+      <ScrollView tabIndex={0} bounces={false} contentContainerStyle={tw('grow')}>
         <Hero />
         <View style={tw('p-4')}>
           <RowGroup>
