@@ -16,7 +16,7 @@ export function getAppScreen(page: Page): Locator {
   return page.getByRole('region', { name: 'App', exact: true });
 }
 
-export function getHomeScreen(page: Page): Locator {
+function getHomeScreen(page: Page): Locator {
   return page.getByRole('region', { name: 'Home screen' });
 }
 

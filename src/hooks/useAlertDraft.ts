@@ -19,7 +19,7 @@ import { hasStatus } from '@/lib/api/errors';
 import { useAlerts } from './useAlerts';
 import { useQuotePolling } from './useMarketData';
 
-export interface AlertFields {
+interface AlertFields {
   readonly type: AlertType;
   readonly symbol: string | null;
   readonly comparator: AlertRule['comparator'];

@@ -4,7 +4,6 @@ export * from './boxSnapshots';
 export * from './flows';
 export { createRateCursor, type AccountSnapshot, type DatedRate, type Snapshot } from './history';
 export {
-  apportionAmount,
   convertAmount,
   roundMoney,
   sumKnownAmounts,

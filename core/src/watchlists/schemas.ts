@@ -15,7 +15,7 @@ export const WatchlistNameSchema = v.pipe(
   v.maxLength(MAX_WATCHLIST_NAME_LENGTH),
 );
 
-export const WatchlistItemSchema = v.object({
+const WatchlistItemSchema = v.object({
   id: UuidSchema,
   watchlistId: UuidSchema,
   symbol: SymbolSchema,

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 
 /** Values under this prefix can be fetched again, so they are evicted when storage is full. */
-export const CACHE_KEY_PREFIX = 'tickpane.cache.';
+const CACHE_KEY_PREFIX = 'tickpane.cache.';
 
 export interface ValueFormat<State> {
   readonly key: string;

@@ -1,4 +1,4 @@
-export interface PickedFile {
+interface PickedFile {
   readonly name: string;
   /** Null if the file exceeds `maxBytes`, in which case it was not read. */
   readonly bytes: Uint8Array | null;

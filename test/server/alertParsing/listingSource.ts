@@ -72,7 +72,7 @@ const LISTINGS = [
   exchange,
 }));
 
-export const listingSource = {
+const listingSource = {
   async getQuotes(symbols) {
     const listings = LISTINGS.filter(({ symbol }) => symbols.includes(symbol));
     return new Map(listings.map((listing) => [listing.symbol, listing]));
