@@ -9,6 +9,7 @@ import {
 } from '@tickpane/core';
 import { randomUUID } from 'expo-crypto';
 import * as v from 'valibot';
+import type { ExtractState } from 'zustand';
 
 import { createPersistedStore } from '@/lib/storage/persistedStore';
 
@@ -28,11 +29,18 @@ export const useWatchlistsStore = createPersistedStore({
   initialState: { watchlists: [], selectedId: null },
 });
 
+type WatchlistsState = ExtractState<typeof useWatchlistsStore>;
+
 /** The selected list, or the first one if the selected list was deleted. */
+export function findSelectedWatchlist({
+  watchlists,
+  selectedId,
+}: WatchlistsState): Watchlist | undefined {
+  return watchlists.find(({ id }) => id === selectedId) ?? watchlists[0];
+}
+
 export function useSelectedWatchlist(): Watchlist | undefined {
-  return useWatchlistsStore(
-    ({ watchlists, selectedId }) => watchlists.find(({ id }) => id === selectedId) ?? watchlists[0],
-  );
+  return useWatchlistsStore(findSelectedWatchlist);
 }
 
 export function getWatchlists(): Watchlist[] {

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,7 +25,8 @@ const KINDS = {
 export function ToastHost() {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
-  const toast = useToastStore((state) => state.toast);
+  // Deferred, so that the change that a toast reports is drawn first.
+  const toast = useDeferredValue(useToastStore((state) => state.toast));
 
   useEffect(() => {
     if (!toast) return;

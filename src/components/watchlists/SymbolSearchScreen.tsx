@@ -9,7 +9,7 @@ import { AppText, Button, IconDisc, RowGroup, Section, Touchable } from '@/compo
 import { getText } from '@/i18n';
 import { navigateBack } from '@/lib/navigation';
 import { addSymbolWithToast } from '@/lib/watchlistActions';
-import { useSelectedWatchlist } from '@/stores/watchlists';
+import { findSelectedWatchlist, useWatchlistsStore } from '@/stores/watchlists';
 import { useTheme } from '@/theme';
 
 const SUGGESTIONS: readonly SymbolMatch[] = [
@@ -22,8 +22,8 @@ const SUGGESTIONS: readonly SymbolMatch[] = [
 ];
 
 export function SymbolSearchScreen() {
-  const watchlist = useSelectedWatchlist();
-  const name = watchlist?.name ?? getText('watchlists.defaultName');
+  const selectedName = useWatchlistsStore((state) => findSelectedWatchlist(state)?.name);
+  const name = selectedName ?? getText('watchlists.defaultName');
   // The toast for each added symbol covers the header's Back button.
   const doneButton = (
     <Button label={getText('common.done')} variant="tinted" size="small" onPress={navigateBack} />
@@ -38,12 +38,16 @@ export function SymbolSearchScreen() {
         renderMatches={(matches) => (
           <MatchList title={getText('search.results')} matches={matches} />
         )}
-        onUseTypedSymbol={(symbol) => addSymbolWithToast(symbol, watchlist)}
+        onUseTypedSymbol={addToSelectedList}
       >
         <MatchList title={getText('search.suggestions')} matches={SUGGESTIONS} />
       </SymbolSearch>
     </StackScreen>
   );
+}
+
+function addToSelectedList(symbol: string): void {
+  addSymbolWithToast(symbol, findSelectedWatchlist(useWatchlistsStore.getState()));
 }
 
 interface MatchListProps {
@@ -65,13 +69,14 @@ function MatchList({ title, matches }: MatchListProps) {
 
 function MatchRow({ symbol, name, exchange }: SymbolMatch) {
   const { tw } = useTheme();
-  const watchlist = useSelectedWatchlist();
-  const isInList = watchlist?.items.some((item) => item.symbol === symbol) ?? false;
+  const isInList = useWatchlistsStore((state) =>
+    findSelectedWatchlist(state)?.items.some((item) => item.symbol === symbol),
+  );
   return (
     <Touchable
       testID="symbol-match"
       label={[symbol, exchange, name, ...(isInList ? [getText('search.inList')] : [])].join(', ')}
-      onPress={() => addSymbolWithToast(symbol, watchlist)}
+      onPress={() => addToSelectedList(symbol)}
       className="flex-row items-center gap-3 px-4 py-3"
       pressedClassName="bg-muted"
     >

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useTabBarInset } from '@/components/shell/FloatingTabBar';
@@ -19,7 +19,10 @@ import { WatchlistToolbar } from './WatchlistToolbar';
 
 export function WatchlistsScreen() {
   const { tw } = useTheme();
-  const watchlist = useSelectedWatchlist();
+  const latestWatchlist = useSelectedWatchlist();
+  const deferredWatchlist = useDeferredValue(latestWatchlist);
+  // While another screen covers the list, that screen's response to a tap renders first.
+  const watchlist = useIsFocused() ? latestWatchlist : deferredWatchlist;
   // Holding the id ends edit mode when another list is selected.
   const [editedId, setEditedId] = useState<string | null>(null);
   const isEditing = watchlist?.id === editedId;

@@ -1,4 +1,5 @@
 import { WIDGET_CATALOG, WIDGET_SETUP_NUMBERS, type WidgetSetup } from '@tickpane/core';
+import { startTransition } from 'react';
 
 import { getText } from '@/i18n';
 import { openPlans } from '@/lib/navigation';
@@ -27,7 +28,8 @@ export function SetupEditor({ target, onCreated, onClose }: SetupEditorProps) {
   }
 
   function handleUpdated(): void {
-    onClose();
+    // A transition lets the widget be published before the sheet is torn down.
+    startTransition(onClose);
     showToast({ kind: 'success', message: getText('widgets.saved') });
   }
 

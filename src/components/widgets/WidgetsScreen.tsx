@@ -25,7 +25,7 @@ const STYLE_CHOICES = WIDGET_STYLES.map((value) => ({
 
 export function WidgetsScreen() {
   const isFocused = useIsFocused();
-  // Deferred, so that a save closes the sheet and reaches the home screen before its card redraws.
+  // Deferred, so that a save reaches the home screen before its card redraws.
   const setups = useDeferredValue(useWidgetSetupsStore((state) => state.setups));
   const defaultStyle = useSettingsStore((settings) => settings.defaultStyle);
   const [chosenStyle, setChosenStyle] = useState<WidgetStyle>();

@@ -14,6 +14,7 @@ import { refreshAll } from './refreshAll';
 
 const OPEN_MARKET_INTERVAL_MS = MINUTE_MS;
 const OFFLINE_RETRY_INTERVAL_MS = 15 * SECOND_MS;
+const ADDED_NEEDS_DELAY_MS = 50;
 
 type Unsubscribe = () => void;
 
@@ -88,8 +89,15 @@ function canPricesChange(): boolean {
 /** Fetches only the data that a newly added symbol or a newly saved setup introduces. */
 function fetchAddedNeeds(): Unsubscribe {
   let previousNeeds = getMarketNeeds();
+  let timer: ReturnType<typeof setTimeout> | undefined;
 
+  // Keeps the requests out of the tap that made the change, and merges one action's updates.
   function handleChange(): void {
+    clearTimeout(timer);
+    timer = setTimeout(fetchChanges, ADDED_NEEDS_DELAY_MS);
+  }
+
+  function fetchChanges(): void {
     const needs = getMarketNeeds();
     void fetchMarketNeeds(needs, previousNeeds);
     previousNeeds = needs;
@@ -98,6 +106,7 @@ function fetchAddedNeeds(): Unsubscribe {
   return combineUnsubscribers([
     useWatchlistsStore.subscribe(handleChange),
     useWidgetSetupsStore.subscribe(handleChange),
+    () => clearTimeout(timer),
   ]);
 }
 
