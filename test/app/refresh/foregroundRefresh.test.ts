@@ -121,11 +121,13 @@ describe('after the first refresh', () => {
 
   it('fetches only the quote of a newly added symbol', () => {
     addSymbols(watchlist.id, ['MSFT']);
+    jest.advanceTimersByTime(50);
     expect(jest.mocked(fetchQuotes).mock.calls).toEqual([[['MSFT']]]);
   });
 
   it('fetches the chart of a newly saved setup', () => {
     addWidgetSetup({ ...createWidgetDraft('singleStock'), sourceRef: 'NVDA', chartRange: '6M' });
+    jest.advanceTimersByTime(50);
     expect(jest.mocked(fetchBars).mock.calls).toEqual([['NVDA', '6M']]);
   });
 });
