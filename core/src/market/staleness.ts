@@ -1,4 +1,7 @@
+import { MINUTE_MS, type Instant } from '../time';
 import type { Quote } from './schemas';
+
+const MIN_LAG_MS = 2 * MINUTE_MS;
 
 /** The single dimming rule, shared by the screens and the widgets. */
 export function isQuoteStale(
@@ -7,4 +10,9 @@ export function isQuoteStale(
   isOffline: boolean,
 ): boolean {
   return isOffline || (quote.staleAt !== null && now >= Date.parse(quote.staleAt));
+}
+
+/** True if a list's as-of time, `listEpochMs`, would misrepresent a quote from `asOf`. */
+export function isQuoteLagging(asOf: Instant, listEpochMs: number): boolean {
+  return listEpochMs - Date.parse(asOf) >= MIN_LAG_MS;
 }

@@ -1,6 +1,4 @@
-import { MINUTE_MS, type Quote, type WatchlistItem } from '@tickpane/core';
-
-const MAX_LAG_MS = 2 * MINUTE_MS;
+import { isQuoteLagging, type Quote, type WatchlistItem } from '@tickpane/core';
 
 type QuotesBySymbol = Readonly<Record<string, Quote>>;
 
@@ -20,7 +18,7 @@ export function getLaggingSymbols(
 ): string[] {
   const newestTime = getNewestQuoteTime(items, quotes) ?? 0;
   return getListQuotes(items, quotes)
-    .filter((quote) => newestTime - Date.parse(quote.asOf) >= MAX_LAG_MS)
+    .filter((quote) => isQuoteLagging(quote.asOf, newestTime))
     .map((quote) => quote.symbol);
 }
 

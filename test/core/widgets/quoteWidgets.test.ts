@@ -102,6 +102,17 @@ describe('Single Stock', () => {
 });
 
 describe('lists', () => {
+  test('give a stale price its own time when the list has a newer one', () => {
+    const staleQuote = buildQuote({
+      symbol: 'MSFT',
+      asOf: '2027-01-05T21:00:00Z',
+      staleAt: '2027-01-06T14:30:00Z',
+    });
+    const data = buildListData([buildQuote(), staleQuote]);
+
+    expect(buildTexts('watchlist', { data, size: SMALLEST_SIZES.large })).toContain('Tue 4:00 PM');
+  });
+
   test.each([
     ['watchlist', 'small', 3],
     ['watchlist', 'medium', 4],

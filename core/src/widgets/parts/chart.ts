@@ -50,7 +50,7 @@ function plotLine(
   stroke: number,
 ): Plot {
   const pointCount = Math.min(values.length, Math.ceil(width / MIN_POINT_SPACING));
-  const points = resample(values, pointCount).map((value) => Math.round(value * 100));
+  const points = resampleValues(values, pointCount).map((value) => Math.round(value * 100));
   return { points, stroke, ...(baseline !== null && { baseline: Math.round(baseline * 100) }) };
 }
 
@@ -65,14 +65,14 @@ function plotDots(
   );
   const stroke = pitch / DOT_PITCH_RATIO;
   const stepCount = Math.round((height - stroke) / pitch);
-  const points = resample(values, Math.round((width - stroke) / pitch) + 1).map((value) =>
+  const points = resampleValues(values, Math.round((width - stroke) / pitch) + 1).map((value) =>
     Math.round((100 * Math.round(value * stepCount)) / stepCount),
   );
   return { points, stroke, dotStep: Number((100 / stepCount).toFixed(2)) };
 }
 
 /** Interpolates `values` at `count` evenly spaced positions, keeping both ends. */
-function resample(values: readonly number[], count: number): number[] {
+function resampleValues(values: readonly number[], count: number): number[] {
   return Array.from({ length: count }, (_, index) => {
     const position = (index * (values.length - 1)) / (count - 1);
     const before = values[Math.floor(position)] ?? 0;

@@ -1,13 +1,16 @@
 import { getDirection, type Decimal } from '../../decimal';
 import { shortenCompanyName } from '../../format/companyNames';
+import { formatTimestamp } from '../../format/dates';
 import { formatPercent, formatPrice, NO_VALUE } from '../../format/numbers';
 import {
   decodeSparkline,
   INDEX_SETS,
+  isQuoteLagging,
   isQuoteStale,
   type IndexSetId,
   type Sparkline,
 } from '../../market';
+import type { TimeContext } from '../../time';
 import type { AsOf, LayoutContext } from '../layout/context';
 import { buildLink } from '../links';
 import type { StackNode } from '../tree';
@@ -69,6 +72,16 @@ export function getLatestAsOf(tickers: readonly Ticker[]): AsOf | undefined {
   const times = tickers.flatMap(({ asOf }) => asOf ?? []);
   const [latest] = times.sort((a, b) => Date.parse(b.instant) - Date.parse(a.instant));
   return latest && { instant: latest.instant, isDelayed: times.some(({ isDelayed }) => isDelayed) };
+}
+
+/** A stale price that is older than the list's as-of time shows its own time instead of its name. */
+export function labelOutdatedTickers(tickers: readonly Ticker[], time: TimeContext): Ticker[] {
+  const latestEpochMs = Date.parse(getLatestAsOf(tickers)?.instant ?? '');
+  return tickers.map((ticker) => {
+    const { asOf, isStale } = ticker;
+    const isOutdated = asOf && isStale && isQuoteLagging(asOf.instant, latestEpochMs);
+    return isOutdated ? { ...ticker, name: formatTimestamp(asOf.instant, time) } : ticker;
+  });
 }
 
 export function describeTicker({ title, value, changePct, isStale }: Ticker): string {

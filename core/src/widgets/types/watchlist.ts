@@ -15,6 +15,7 @@ import {
   getLatestAsOf,
   getQuoteTicker,
   getTickerLinkProps,
+  labelOutdatedTickers,
   type Ticker,
 } from '../parts/ticker';
 import { createTickerList, getRowCapacity, prepareTickerLists } from '../parts/tickerList';
@@ -59,12 +60,12 @@ function layOutList(
   capacity: number,
   createBody: (tickers: readonly Ticker[]) => Child[],
 ): WidgetContent {
-  const { options, data } = context;
+  const { options, data, time } = context;
   const watchlist = resolveWatchlist(options.sourceRef, data.watchlists);
   const createContent = (tickers: readonly Ticker[]): Omit<WidgetContent, 'title' | 'link'> => ({
     summary: tickers.map(describeTicker),
     asOf: getLatestAsOf(tickers),
-    body: createBody(tickers),
+    body: createBody(labelOutdatedTickers(tickers, time)),
   });
 
   if (!watchlist && options.sourceRef === null) {
