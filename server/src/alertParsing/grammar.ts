@@ -1,7 +1,7 @@
 import { readCondition, type Condition } from './condition';
 import { KNOWN_NAMES } from './knownNames';
 import { hasRole, readTerms, type Term } from './terms';
-import { getPhraseKey, tokenize, type Token } from './tokens';
+import { getPhraseKey, tokenizeText, type Token } from './tokens';
 
 /** One way to divide a sentence into the words that name a listing and a complete condition. */
 export interface Reading {
@@ -43,7 +43,7 @@ const PREDICATE_PATTERN = /^(\p{L}+[^s]s|is|above|below|over|under|up|down|at|[<
  * accounts for every other word. Shorter names come first.
  */
 export function listReadings(sentence: string): Reading[] {
-  const tokens = tokenize(sentence);
+  const tokens = tokenizeText(sentence);
   if (tokens.length > MAX_SENTENCE_TOKEN_COUNT) return [];
   if (OTHER_REQUEST_PATTERN.test(getPhraseKey(tokens))) return [];
   if (POSITION_PATTERN.test(sentence) || TICKER_LIST_PATTERN.test(sentence)) return [];

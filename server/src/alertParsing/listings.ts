@@ -7,7 +7,7 @@ import {
 
 import type { MarketService } from '../market/marketService';
 import { KNOWN_NAMES } from './knownNames';
-import { getPhraseKey, tokenize } from './tokens';
+import { getPhraseKey, tokenizeText } from './tokens';
 
 export type ListingSource = Pick<MarketService, 'getQuotes' | 'searchSymbols'>;
 
@@ -91,7 +91,7 @@ function isSingleCompany(matches: readonly SymbolMatch[]): boolean {
 }
 
 function findKnownSymbols(name: string): string[] | undefined {
-  return KNOWN_NAMES.get(getPhraseKey(tokenize(name)));
+  return KNOWN_NAMES.get(getPhraseKey(tokenizeText(name)));
 }
 
 /** "Palantir" means Palantir Technologies only because no other company's name starts with it. */

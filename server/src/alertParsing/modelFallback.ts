@@ -5,7 +5,7 @@ import type { LanguageModel } from '../languageModel/languageModel';
 import type { ListingSource } from './listings';
 import { parseAlert } from './parseAlert';
 import { hasRole, readTerms } from './terms';
-import { joinTokens, tokenize, type Token } from './tokens';
+import { joinTokens, tokenizeText, type Token } from './tokens';
 
 const MEANINGS = ['rises', 'falls', 'above', 'below', 'reaches'] as const;
 
@@ -28,7 +28,7 @@ export async function parseAlertWithModel(
   source: ListingSource,
   sentence: string,
 ): Promise<AlertRule | null> {
-  const tokens = tokenize(sentence);
+  const tokens = tokenizeText(sentence);
   const parseWithReplacement = (word: Token, text: string): Promise<AlertRule | null> =>
     parseAlert(source, joinTokens(tokens.with(tokens.indexOf(word), { ...word, text })));
 

@@ -21,7 +21,7 @@ const TOKEN_PATTERN = new RegExp(
   'gu',
 );
 
-export function tokenize(sentence: string): Token[] {
+export function tokenizeText(sentence: string): Token[] {
   const text = sentence
     .normalize('NFKC')
     .replace(/[‘’`]/g, "'")
@@ -53,7 +53,7 @@ export function buildPhraseTable<Value>(
 ): Map<string, Value> {
   return new Map(
     groups.flatMap(([value, phrases]) =>
-      phrases.split(/,\s+/).map((phrase) => [getPhraseKey(tokenize(phrase)), value] as const),
+      phrases.split(/,\s+/).map((phrase) => [getPhraseKey(tokenizeText(phrase)), value] as const),
     ),
   );
 }
