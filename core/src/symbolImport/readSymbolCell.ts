@@ -40,9 +40,14 @@ const SKIP_PATTERNS: readonly (readonly [SkipReason, RegExp])[] = [
   ['cusip', /^\d{3}[A-Z\d]{5}\d$/],
 ];
 
+/** Most cells match this, and need none of the other patterns. */
+const PLAIN_TICKER_PATTERN = /^(?!CASH)[A-Z]{1,4}$/;
+
 /** Converts one cell, in any supported vendor's notation, to the gateway's symbol. */
 export function readSymbolCell(cell: string): ImportEntry {
   const text = cell.toUpperCase();
+  if (PLAIN_TICKER_PATTERN.test(text)) return { symbol: INDEX_SYMBOLS[text] ?? text };
+
   const skipRule = SKIP_PATTERNS.find(([, pattern]) => pattern.test(text));
   if (skipRule) return { text: cell, reason: skipRule[0] };
 
