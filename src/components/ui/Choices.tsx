@@ -7,6 +7,16 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+const SHAPES = {
+  chip: {
+    group: 'gap-x-2',
+    target: 'max-w-full',
+    face: 'rounded-full border border-line-strong px-3',
+  },
+  segment: { group: 'rounded-xl bg-muted px-1', target: 'shrink grow', face: 'rounded-lg px-1.5' },
+};
+type Shape = keyof typeof SHAPES;
+
 export interface Choice<Value> {
   readonly value: Value;
   readonly label: string;
@@ -23,36 +33,28 @@ interface ChoiceGroupProps<Value> {
 }
 
 /** A single choice among pills that wrap onto more lines. */
-export function ChipGroup<Value>({ label, choices, value, onChange }: ChoiceGroupProps<Value>) {
-  const { tw } = useTheme();
-  return (
-    <View role="radiogroup" aria-label={label} style={tw('flex-row flex-wrap gap-x-2')}>
-      {choices.map((choice) => (
-        <ChoiceButton
-          key={String(choice.value)}
-          choice={choice}
-          isSelected={choice.value === value}
-          onChange={onChange}
-          shape="chip"
-        />
-      ))}
-    </View>
-  );
+export function ChipGroup<Value>(props: ChoiceGroupProps<Value>) {
+  return <ChoiceGroup {...props} shape="chip" />;
 }
 
 /** A single choice among a few short labels that share one line, unless large text wraps them. */
-export function SegmentedControl<Value>({
+export function SegmentedControl<Value>(props: ChoiceGroupProps<Value>) {
+  return <ChoiceGroup {...props} shape="segment" />;
+}
+
+function ChoiceGroup<Value>({
   label,
   choices,
   value,
   onChange,
-}: ChoiceGroupProps<Value>) {
+  shape,
+}: ChoiceGroupProps<Value> & { readonly shape: Shape }) {
   const { tw } = useTheme();
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={tw('flex-row flex-wrap rounded-xl bg-muted px-1')}
+      style={tw('flex-row flex-wrap', SHAPES[shape].group)}
     >
       {choices.map((choice) => (
         <ChoiceButton
@@ -60,23 +62,18 @@ export function SegmentedControl<Value>({
           choice={choice}
           isSelected={choice.value === value}
           onChange={onChange}
-          shape="segment"
+          shape={shape}
         />
       ))}
     </View>
   );
 }
 
-const SHAPES = {
-  chip: { target: 'max-w-full', face: 'rounded-full border border-line-strong px-3' },
-  segment: { target: 'shrink grow', face: 'rounded-lg px-1.5' },
-};
-
 interface ChoiceButtonProps<Value> {
   readonly choice: Choice<Value>;
   readonly isSelected: boolean;
   readonly onChange: (value: Value) => void;
-  readonly shape: keyof typeof SHAPES;
+  readonly shape: Shape;
 }
 
 function ChoiceButton<Value>({ choice, isSelected, onChange, shape }: ChoiceButtonProps<Value>) {
