@@ -3,7 +3,12 @@ import { Big } from 'big.js';
 import type { Decimal } from '../decimal';
 import { isPossibleSplit } from '../market/splits';
 import { roundMoney, sumMoney, type ExchangeRates } from './money';
-import { findValueInSync, getSecurityKey, indexBySecurity, scaleLastKnownValue } from './positions';
+import {
+  createValueLookup,
+  getSecurityKey,
+  indexBySecurity,
+  scaleLastKnownValue,
+} from './positions';
 import { repricePosition } from './repricing';
 import type { Money } from './schemas';
 import type { MarketPrices, Position, SyncedAccount } from './types';
@@ -52,12 +57,9 @@ export function computeOpeningFlow(
   rates: ExchangeRates,
 ): Decimal {
   const positions = previous.positions.filter(({ lastKnownValue }) => lastKnownValue === null);
+  const findCurrentValue = createValueLookup(previous.positions, current);
   const unvalued = { currency: current.currency, cash: previous.neverConverted, positions };
-  return sumAccount(
-    unvalued,
-    rates,
-    (position) => findValueInSync(position, previous.positions, current) ?? null,
-  ).total;
+  return sumAccount(unvalued, rates, (position) => findCurrentValue(position) ?? null).total;
 }
 
 /** See `SyncedAccount.neverConverted`. */

@@ -40,26 +40,26 @@ export function scaleLastKnownValue(position: Position, quantity: Decimal | null
 }
 
 /**
- * What `position`, one of `accountPositions`, is worth according to `otherSync` of its account.
- * Undefined if that sync does not hold it.
+ * Returns a lookup of what each of `accountPositions` is worth according to `otherSync` of their
+ * account. The lookup returns undefined for a position that `otherSync` does not hold.
  */
-export function findValueInSync(
-  position: ReportedPosition,
+export function createValueLookup(
   accountPositions: readonly ReportedPosition[],
   otherSync: SyncedHoldings,
-): Decimal | null | undefined {
-  const match = otherSync.positions.find(
-    (other) => getSecurityKey(other) === getSecurityKey(position),
-  );
-  if (match) return scaleLastKnownValue(match, position.quantity);
+): (position: ReportedPosition) => Decimal | null | undefined {
+  const otherByKey = indexBySecurity(otherSync.positions);
+  return (position) => {
+    const match = otherByKey.get(getSecurityKey(position));
+    if (match) return scaleLastKnownValue(match, position.quantity);
 
-  const balance = otherSync.cash.find(({ currency }) => currency === position.currency);
-  if (!balance || position.name !== UNREPORTED_CASH_NAME) return undefined;
-  // A reported balance includes the cash equivalents that are listed beside an unreported one.
-  const cashEquivalentValues = accountPositions
-    .filter(({ isCashEquivalent, currency }) => isCashEquivalent && currency === balance.currency)
-    .map((equivalent) => computePositionValue(equivalent, equivalent.price) ?? 0);
-  return roundMoney(new Big(balance.amount).minus(sumDecimals(cashEquivalentValues)));
+    const balance = otherSync.cash.find(({ currency }) => currency === position.currency);
+    if (!balance || position.name !== UNREPORTED_CASH_NAME) return undefined;
+    // A reported balance includes the cash equivalents that are listed beside an unreported one.
+    const cashEquivalentValues = accountPositions
+      .filter(({ isCashEquivalent, currency }) => isCashEquivalent && currency === balance.currency)
+      .map((equivalent) => computePositionValue(equivalent, equivalent.price) ?? 0);
+    return roundMoney(new Big(balance.amount).minus(sumDecimals(cashEquivalentValues)));
+  };
 }
 
 /** The value of `position` at `price`, or null when any factor is unknown. */
@@ -85,10 +85,11 @@ export function valueReportedHoldings(
   const remainderValues = apportionRemainder(report.total, cash, positions, rates);
   // Three legs of a box can be worth many times the whole, so a box is valued whole or not at all.
   const unpricedBoxes = positions.filter(({ price }) => price === null).map(({ box }) => box);
+  const findPreviousValue = previous && createValueLookup(positions, previous);
 
   function findLastKnownValue(position: ReportedPosition): Decimal | null {
-    if (!previous) return null;
-    const previousValue = findValueInSync(position, positions, previous);
+    if (!findPreviousValue) return null;
+    const previousValue = findPreviousValue(position);
     return previousValue === undefined ? roundMoney(0) : previousValue;
   }
 
